@@ -1,0 +1,9 @@
+import { open, stat } from 'node:fs/promises';
+
+/** Resolves once a file's bytes, or a folder's list of names, would survive a power cut. */
+export async function syncToDisk(path: string): Promise<void> {
+  const isFolder = (await stat(path)).isDirectory();
+  if (isFolder && process.platform === 'win32') return; // Windows cannot sync a folder.
+  const handle = await open(path, isFolder ? 'r' : 'r+');
+  await handle.sync().finally(() => handle.close());
+}
