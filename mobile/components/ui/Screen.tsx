@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useTabBarClearance } from './tabBarMetrics';
+
+/** A Header above a PagedList or a ScrollBody. */
+export function Screen({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-1 bg-page">{children}</View>;
+}
+
+/** A scrolling column of cards that keeps the focused field above the keyboard. */
+export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = useTabBarClearance();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={120}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ gap: 16, padding: 16, paddingBottom }}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
