@@ -1,10 +1,15 @@
 export * from './barcodes';
+export * from './countdown';
 export * from './deadline-alerts';
 export * from './listing-rules';
 export * from './marketplaces';
 export * from './money';
 export * from './order-rules';
 export * from './seats';
+export * from './tracking';
+export { CARRIERS, type Carrier } from './tracking-formats';
+export * from './transfer-reference';
+export * from './zones';
 export * from './contract/accounts';
 export * from './contract/analytics';
 export * from './contract/barcodes';
