@@ -1,8 +1,9 @@
 import { defineConfig } from 'vitest/config';
 import { findPostgres } from './e2e/support/postgres.ts';
 
-const CONTRACT_TESTS = '**/*.contract.test.ts';
-const server = { include: ['server/src/**/*.test.ts'], exclude: [CONTRACT_TESTS] };
+const CONTRACT_TESTS = 'server/src/**/*.contract.test.ts';
+const NEEDS_NO_POSTGRES = ['**/embedded*.test.ts', '**/settings.test.ts'];
+const BUILD = 'e2e/support/build.global.ts';
 
 // Without PostgreSQL, a name pattern that nothing matches has its tests reported as skipped.
 const onPostgres = findPostgres()
@@ -16,15 +17,17 @@ export default defineConfig({
     expect: { poll: { timeout: 30_000 } },
     projects: [
       { name: 'core', include: ['core/src/**/*.test.ts'] },
-      { name: 'embedded', ...server },
+      { name: 'embedded', include: ['server/src/**/*.test.ts'], exclude: [CONTRACT_TESTS] },
       {
         name: 'postgres',
-        ...server,
+        include: ['server/src/**/*.test.ts'],
+        exclude: [CONTRACT_TESTS, ...NEEDS_NO_POSTGRES],
         ...onPostgres,
-        exclude: [CONTRACT_TESTS, '**/embedded*.test.ts', '**/settings.test.ts'],
       },
-      { name: 'contract', include: [`server/src/${CONTRACT_TESTS}`] },
-      { name: 'e2e', include: ['e2e/**/*.test.ts'] },
+      { name: 'contract', include: [CONTRACT_TESTS] },
+      { name: 'faults', include: ['bench/**/*.test.ts'], globalSetup: BUILD, testTimeout: 400_000 },
+      { name: 'e2e', include: ['e2e/**/*.test.ts'], exclude: ['e2e/package.test.ts'], globalSetup: BUILD },
+      { name: 'package', include: ['e2e/package.test.ts'], testTimeout: 1_200_000 },
     ].map((test) => ({ extends: true, test })),
   },
 });
