@@ -13,6 +13,7 @@ export function createStore<Value>(initial: Value): Store<Value> {
   return {
     get: () => current,
     set: (value) => {
+      if (value === current) return;
       current = value;
       listeners.forEach((listener) => listener());
     },

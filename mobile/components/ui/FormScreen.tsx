@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { ActionBar } from './ActionBar';
 import { Header, type HeaderProps } from './Header';
-import { FailureNotice } from './Notice';
+import { FailureNotice, type Failure } from './Notice';
 import { Screen, ScrollBody } from './Screen';
 import { Sheet } from './Sheet';
 
@@ -14,7 +14,7 @@ interface FormScreenProps extends Pick<HeaderProps, 'title' | 'subtitle' | 'acti
   /** While true, leaving asks first. Let it render as false before leaving after a save. */
   unsaved?: boolean;
   /** Why the last save failed, shown above the buttons. */
-  error?: Error | null;
+  error?: Failure;
   /** The main Button. */
   footer: ReactNode;
   children: ReactNode;

@@ -44,7 +44,9 @@ export function Notice({ tone = 'info', icon = icons[tone], title, message, chil
   );
 }
 
+export type Failure = { message?: string } | null | undefined;
+
 /** Why the last action failed, or nothing if it did not. */
-export function FailureNotice({ error }: { error: Error | null | undefined }): ReactElement | null {
-  return error ? <Notice tone="danger" message={error.message} /> : null;
+export function FailureNotice({ error }: { error: Failure }): ReactElement | null {
+  return error?.message ? <Notice tone="danger" message={error.message} /> : null;
 }

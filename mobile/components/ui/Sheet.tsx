@@ -5,7 +5,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { Button, IconButton, type ButtonProps } from './Button';
-import { FailureNotice } from './Notice';
+import { FailureNotice, type Failure } from './Notice';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -18,7 +18,7 @@ export interface SheetProps {
   /** The main button, pinned beside Cancel. Without it the sheet has a close button instead. */
   submit?: ButtonProps;
   cancelLabel?: string;
-  error?: Error | null;
+  error?: Failure;
   children?: ReactNode;
 }
 

@@ -34,6 +34,7 @@ export const common = {
     unreachable: 'The server cannot be reached. Check your connection and try again.',
     slow: 'The server is taking too long to answer. Try again.',
     notAllowed: 'You are not allowed to do that. Ask the account’s owner.',
+    tooLarge: 'The server does not take a file this large. Choose a smaller one.',
     unexpected: 'The server gave an answer the app does not understand. Try again.',
   },
   notFound: {

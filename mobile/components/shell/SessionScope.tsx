@@ -1,0 +1,16 @@
+import type { Session } from '@ticket-inventory/core';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { SignedIn } from '@/contexts/SignedIn';
+import { useSessionServices } from '@/hooks/useSessionServices';
+import { OfflineFrame } from './OfflineFrame';
+
+export function SessionScope({ session, children }: { session: Session; children: ReactNode }): ReactElement {
+  useSessionServices(session);
+  return (
+    <SignedIn value={session}>
+      <StatusBar style="light" />
+      <OfflineFrame>{children}</OfflineFrame>
+    </SignedIn>
+  );
+}

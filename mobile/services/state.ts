@@ -1,0 +1,7 @@
+import type { Session } from '@ticket-inventory/core';
+import { createStore } from '@/utils/store';
+
+export const currentSession = createStore<Session | null>(null);
+
+/** False only once the network or our server is known to be away. */
+export const online = createStore(true);
