@@ -1,1 +1,5 @@
 export { common } from './common';
+export { barcodes } from './barcodes';
+export { fulfil } from './fulfil';
+export { orders } from './orders';
+export { notifications } from './notifications';
