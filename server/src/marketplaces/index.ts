@@ -1,0 +1,2 @@
+export type * from './adapter';
+export { MarketplaceFailure } from './failure';

@@ -1,0 +1,27 @@
+interface DatabaseFailure {
+  code?: string;
+  constraint?: string;
+}
+
+/** Drizzle wraps the driver's error; `run` does not. */
+function driverFailure(error: unknown): DatabaseFailure {
+  return error instanceof Error ? ((error.cause ?? error) as DatabaseFailure) : {};
+}
+
+export function violatedConstraint(error: unknown): string | undefined {
+  return driverFailure(error).constraint;
+}
+
+/** A row that this one refers to was deleted meanwhile. */
+export function isMissingParent(error: unknown): boolean {
+  return driverFailure(error).code === '23503';
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return driverFailure(error).code === '40P01';
+}
+
+/** The database is down or restarting, so the same call may work in a moment. */
+export function isUnavailable(error: unknown): boolean {
+  return /^(08|57P0|ECONN|EPIPE)/.test(driverFailure(error).code ?? '');
+}

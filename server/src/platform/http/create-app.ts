@@ -1,0 +1,70 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { MAX_AIRBILL_BYTES, SERVER_TIME_HEADER } from '@ticket-inventory/core';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { Clock } from '../context';
+import type { Settings } from '../settings';
+import { answerFailure } from './answer-failure';
+import { loggerOptions } from './logging';
+import { notFound } from './refusals';
+import { serveWebApp } from './web-app';
+
+const MAX_JSON_BYTES = 1024 * 1024;
+
+/** The HTTP server with its limits, headers and error format, and no API routes yet. */
+export async function createApp(settings: Settings, now: Clock): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: loggerOptions(settings),
+    // A URL can hold a search for a buyer.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
+    bodyLimit: MAX_JSON_BYTES,
+    routerOptions: { maxParamLength: 2000 },
+    frameworkErrors: (_, request, reply) => answerFailure(notFound('address'), request, reply),
+  });
+  // The routes validate with the contract themselves; Fastify gets the schemas only to describe them.
+  app.setValidatorCompiler(() => () => true);
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(answerFailure);
+  app.setNotFoundHandler((request, reply) => answerFailure(notFound('address'), request, reply));
+  app.addHook('onRequest', (_, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, now().getTime()).header('cache-control', 'no-store');
+    done();
+  });
+
+  // Many clients name JSON on a call that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) =>
+    text === '' ? done(null) : parseJson(request, text, done),
+  );
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        'script-src': ["'self'", "'wasm-unsafe-eval'"],
+        'img-src': ["'self'", 'blob:', 'data:'],
+        'connect-src': ["'self'", 'blob:', 'data:'],
+        'font-src': ["'self'"],
+        'style-src': ["'self'", "'unsafe-inline'"],
+        // TLS ends at the operator's proxy, and a phone on the local network has none.
+        'upgrade-insecure-requests': null,
+      },
+    },
+  });
+  await app.register(rateLimit, { global: false });
+  await app.register(multipart, { limits: { files: 1, fileSize: MAX_AIRBILL_BYTES, fields: 10, fieldSize: 4096 } });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Ticket Inventory Management', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  if (settings.webRoot) await serveWebApp(app, settings.webRoot);
+  return app;
+}
