@@ -1,6 +1,7 @@
 import type { Session } from '@ticket-inventory/core';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
+import { EditQueueProvider } from '@/contexts/QueuedEdits';
 import { SignedIn } from '@/contexts/SignedIn';
 import { useSessionServices } from '@/hooks/useSessionServices';
 import { OfflineFrame } from './OfflineFrame';
@@ -10,7 +11,9 @@ export function SessionScope({ session, children }: { session: Session; children
   return (
     <SignedIn value={session}>
       <StatusBar style="light" />
-      <OfflineFrame>{children}</OfflineFrame>
+      <EditQueueProvider>
+        <OfflineFrame>{children}</OfflineFrame>
+      </EditQueueProvider>
     </SignedIn>
   );
 }

@@ -3,3 +3,8 @@ export { barcodes } from './barcodes';
 export { fulfil } from './fulfil';
 export { orders } from './orders';
 export { notifications } from './notifications';
+export { analytics } from './analytics';
+export { edits } from './edits';
+export { payments } from './payments';
+export { pricing } from './pricing';
+export { stock } from './stock';

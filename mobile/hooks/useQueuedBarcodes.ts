@@ -1,0 +1,50 @@
+import { barcodeEnding, barcodeText } from '@ticket-inventory/core';
+import { useEditQueue } from '@/contexts/QueuedEdits';
+import { t } from '@/i18n';
+import { CallFailure } from '@/services/api';
+import { listingTitle } from '@/utils/listingText';
+import { useListing } from './useListing';
+import { useUnsentEdits } from './useUnsentEdits';
+
+export interface WaitingBarcode {
+  key: string;
+  seat: number | null;
+  codeEnding: string;
+  refusal: string | null;
+}
+
+interface QueuedBarcodes {
+  /** Rejects with a `CallFailure` when the code is refused at once, and then nothing stays queued. */
+  add: (reading: { code: string; seat?: number | null; format?: string }) => Promise<'sent' | 'queued'>;
+  waiting: WaitingBarcode[];
+  discard: (key: string) => Promise<void>;
+}
+
+/** Adds codes to a listing through the edit queue, so that scanning works offline. */
+export function useQueuedBarcodes(listingId: string): QueuedBarcodes {
+  const queue = useEditQueue();
+  const { edits } = useUnsentEdits(listingId);
+  const listing = useListing(listingId).data;
+  const title = listing ? listingTitle(listing) : t('stock.detail.kind');
+
+  return {
+    add: async ({ code: typed, seat = null, format }) => {
+      const { data: code, error } = barcodeText.safeParse(typed);
+      if (code === undefined) {
+        const message = error.issues.map((issue) => issue.message).join(' ');
+        throw new CallFailure({ status: 422, code: 'invalid', message, fields: { code: message } });
+      }
+      const change = { kind: 'barcode', seat, format, codeEnding: barcodeEnding(code) } as const;
+      return (await queue.submit({ listingId, title, change }, code)) === 'sent' ? 'sent' : 'queued';
+    },
+    waiting: edits.flatMap(({ key, change, refusal }) =>
+      change.kind === 'barcode'
+        ? [{ key, seat: change.seat, codeEnding: change.codeEnding, refusal: refusal?.message ?? null }]
+        : [],
+    ),
+    discard: async (key) => {
+      const edit = edits.find((candidate) => candidate.key === key);
+      if (edit) await queue.discard(edit);
+    },
+  };
+}
