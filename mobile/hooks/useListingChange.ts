@@ -17,9 +17,9 @@ export function useListingChange(): UseMutationResult<Outcome, Error, ListingCha
   const queue = useEditQueue();
   return useMutation({
     mutationFn: ({ listing, change }) => queue.submit({ listingId: listing.id, title: listingTitle(listing), change }),
-    onSuccess: (outcome, { done }) => {
-      if (outcome === 'conflict') toast.error(t('edits.conflict.title'));
-      else toast.success(outcome === 'sent' ? done : t('edits.queued'));
+    onSuccess: ({ status }, { done }) => {
+      if (status === 'conflict') toast.error(t('edits.conflict.title'));
+      else toast.success(status === 'sent' ? done : t('edits.queued'));
     },
   });
 }

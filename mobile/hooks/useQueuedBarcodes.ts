@@ -1,4 +1,4 @@
-import { barcodeEnding, barcodeText } from '@ticket-inventory/core';
+import { barcodeEnding, barcodeText, type Barcode } from '@ticket-inventory/core';
 import { useEditQueue } from '@/contexts/QueuedEdits';
 import { t } from '@/i18n';
 import { CallFailure } from '@/services/api';
@@ -14,8 +14,8 @@ export interface WaitingBarcode {
 }
 
 interface QueuedBarcodes {
-  /** Rejects with a `CallFailure` when the code is refused at once, and then nothing stays queued. */
-  add: (reading: { code: string; seat?: number | null; format?: string }) => Promise<'sent' | 'queued'>;
+  /** Gives the saved code, or its key in the queue. A code refused at once is thrown, and nothing stays queued. */
+  add: (reading: { code: string; seat?: number | null; format?: string }) => Promise<Barcode | { key: string }>;
   waiting: WaitingBarcode[];
   discard: (key: string) => Promise<void>;
 }
@@ -35,7 +35,8 @@ export function useQueuedBarcodes(listingId: string): QueuedBarcodes {
         throw new CallFailure({ status: 422, code: 'invalid', message, fields: { code: message } });
       }
       const change = { kind: 'barcode', seat, format, codeEnding: barcodeEnding(code) } as const;
-      return (await queue.submit({ listingId, title, change }, code)) === 'sent' ? 'sent' : 'queued';
+      const { key, saved } = await queue.submit({ listingId, title, change }, code);
+      return saved && 'codeEnding' in saved ? saved : { key };
     },
     waiting: edits.flatMap(({ key, change, refusal }) =>
       change.kind === 'barcode'

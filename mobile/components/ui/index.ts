@@ -27,3 +27,4 @@ export { Skeleton } from './Skeleton';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
+export { PendingScreen } from './PendingScreen';

@@ -19,6 +19,7 @@ export const edits = {
   fix: 'Fix',
   discard: 'Discard',
   discardChange: 'Discard: %{change}',
+  discardConfirm: 'Discard change',
   discardTitle: 'Discard this change?',
   discardMessage: 'It is removed from this device and will not be sent.',
   discardListing: 'The new listing is removed from this device, with every change and barcode added to it.',
@@ -33,7 +34,5 @@ export const edits = {
     keepTheirs: 'Keep server’s',
     keepMine: 'Keep mine',
     onSale: 'On sale',
-    anotherRule: 'Another rule',
-    someRule: 'A rule',
   },
 };

@@ -18,6 +18,7 @@ export const payments = {
     totals: 'Totals',
     orders: 'Matched orders',
     noOrders: 'No order is matched to this payout yet.',
+    more: 'Show more',
     adjustments: 'Charges and credits',
     note: 'Note',
     short: 'The marketplace paid %{amount} less than these orders should bring.',
@@ -33,7 +34,7 @@ export const payments = {
   },
   match: {
     subtitle: '%{amount} from %{name}',
-    empty: { title: 'No orders to match', message: 'Every sale on this marketplace is already in another payout.' },
+    empty: { title: 'No orders to match', message: 'No sale on this marketplace is waiting for a payout.' },
     save: 'Save match',
     saved: 'Match saved',
   },

@@ -51,7 +51,6 @@ export const pricing = {
       message: 'Open a listing that is on sale, and assign this rule to it.',
     },
     comparable: 'Lowest comparable %{amount}',
-    noComparable: 'No comparable',
     unchanged: 'Stays at %{amount}',
     assigned: 'Assigned to',
     assignedHint: 'Assign it from a listing’s page.',

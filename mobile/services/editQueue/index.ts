@@ -1,4 +1,4 @@
-import { barcodeIdentity } from '@ticket-inventory/core';
+import { barcodeIdentity, type Barcode, type Listing } from '@ticket-inventory/core';
 import { randomUUID } from 'expo-crypto';
 import { t } from '@/i18n';
 import type { Store } from '@/utils/store';
@@ -12,8 +12,12 @@ import type { QueuedEdit, QueueState } from './types';
 
 export type * from './types';
 
-/** `conflict` means that the edit is kept, and waits for a choice between the two copies. */
-export type Outcome = 'sent' | 'queued' | 'conflict';
+export interface Outcome {
+  /** `conflict` means that the edit is kept, and waits for a choice between the two copies. */
+  status: 'sent' | 'queued' | 'conflict';
+  key: string;
+  saved?: Listing | Barcode;
+}
 
 export interface EditQueue {
   state: Store<QueueState>;
@@ -34,6 +38,7 @@ export function openEditQueue(userId: string): EditQueue {
   const storage = openQueueStorage(userId);
   const { state, update } = storage;
   const signedIn = (): boolean => currentSession.get()?.member.userId === userId;
+  const awaited = new Map<string, Outcome>();
   let sending: Promise<void> = Promise.resolve();
 
   async function sendAll(): Promise<void> {
@@ -42,6 +47,7 @@ export function openEditQueue(userId: string): EditQueue {
       if (!edit || !online.get() || !signedIn()) return;
       try {
         const saved = await sendEdit(edit, storage);
+        if (awaited.has(edit.key)) awaited.set(edit.key, { status: 'sent', key: edit.key, saved });
         // Signing out has erased this user's storage, and it must stay erased.
         if (signedIn()) await update((stored) => transitions.afterAnswer(stored, edit, saved));
       } catch (failure) {
@@ -75,6 +81,8 @@ export function openEditQueue(userId: string): EditQueue {
       await refuseWaitingTwin(code);
       await storage.keepCode(edit.key, code);
     }
+    const { key } = edit;
+    awaited.set(key, { status: 'queued', key });
     let corrects = false;
     await resolve((stored) => {
       const corrected = transitions.afterCorrection(stored, edit);
@@ -82,9 +90,11 @@ export function openEditQueue(userId: string): EditQueue {
       return corrected ?? transitions.withEdit(stored, edit);
     });
 
-    const left = state.get().edits.find(({ key }) => key === edit.key);
-    if (!left?.refusal) return left ? 'queued' : 'sent';
-    if (left.refusal.theirs) return 'conflict';
+    const outcome = awaited.get(key) ?? { status: 'queued', key };
+    awaited.delete(key);
+    const left = state.get().edits.find((candidate) => candidate.key === key);
+    if (!left?.refusal) return outcome;
+    if (left.refusal.theirs) return { status: 'conflict', key };
     // A correction also holds earlier work, which only the member may discard.
     if (!corrects) await resolve((stored) => transitions.afterDiscard(stored, left));
     throw new CallFailure(left.refusal);

@@ -1,5 +1,5 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import { endpoints, type Listing, type ListingDetail, type Page } from '@ticket-inventory/core';
+import { endpoints, type Barcode, type Listing, type ListingDetail, type Page } from '@ticket-inventory/core';
 import { t } from '@/i18n';
 import { api, CallFailure } from '../api';
 import { absorbWrite, queryClient } from '../queries/client';
@@ -9,8 +9,8 @@ import type { ChosenEvent, QueuedEdit, Refusal } from './types';
 
 const listingRow = endpoints.readListing.answer.omit({ freeSeats: true, marketplaces: true, priceChanges: true });
 
-/** Sends one edit and shows its answer. Resolves to the saved listing, unless the edit is a barcode. */
-export async function sendEdit(edit: QueuedEdit, storage: QueueStorage): Promise<Listing | undefined> {
+/** Sends one edit and shows its answer. Resolves to the record that the server saved. */
+export async function sendEdit(edit: QueuedEdit, storage: QueueStorage): Promise<Listing | Barcode> {
   const { key, listingId, change } = edit;
   const once = { idempotencyKey: key };
   const params = { id: listingId };
@@ -19,8 +19,9 @@ export async function sendEdit(edit: QueuedEdit, storage: QueueStorage): Promise
     const code = await storage.readCode(key);
     if (code === null) throw new CallFailure({ status: 410, code: 'code_lost', message: t('edits.codeLost') });
     const body = { listingId, code, seat: change.seat, format: change.format };
-    absorbWrite('addBarcode', await api.call('addBarcode', { body }, once));
-    return undefined;
+    const barcode = await api.call('addBarcode', { body }, once);
+    absorbWrite('addBarcode', barcode);
+    return barcode;
   }
   if (change.kind === 'create') {
     const body = { ...change.fields, ...(await sendEvent(change.event)), id: listingId };

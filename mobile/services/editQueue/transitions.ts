@@ -1,4 +1,4 @@
-import type { Listing } from '@ticket-inventory/core';
+import type { Barcode, Listing } from '@ticket-inventory/core';
 import type { ListingChange, QueuedEdit, QueueState, Refusal } from './types';
 
 export const EMPTY_QUEUE: QueueState = { edits: [], ownVersions: [] };
@@ -32,10 +32,13 @@ export function afterRefusal(state: QueueState, key: string, refusal: Refusal): 
   return { ...state, edits: state.edits.map((edit) => (edit.key === key ? { ...edit, refusal } : edit)) };
 }
 
-/** `saved` is the listing as the server answered it; a barcode's answer has none. */
-export function afterAnswer(state: QueueState, { key, listingId, change }: QueuedEdit, saved?: Listing): QueueState {
+export function afterAnswer(
+  state: QueueState,
+  { key, listingId, change }: QueuedEdit,
+  saved: Listing | Barcode,
+): QueueState {
   const { edits } = without(state, (edit) => edit.key === key);
-  if (!saved) return { ...state, edits };
+  if (!('version' in saved)) return { ...state, edits };
 
   const sent = 'version' in change ? versionToSend(state, listingId, change.version) : UNSENT_VERSION;
   const earlier = state.ownVersions.find((span) => span.listingId === listingId);

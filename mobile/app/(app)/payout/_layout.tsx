@@ -1,0 +1,1 @@
+export { OwnerStack as default } from '@/components/shell/OwnerStack';

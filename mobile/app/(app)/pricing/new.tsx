@@ -1,0 +1,1 @@
+export { RuleForm as default } from '@/components/pricing/RuleForm';
