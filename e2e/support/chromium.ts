@@ -6,6 +6,7 @@ import { type Browser, chromium } from 'playwright-core';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1';
 
 /** `camera` is a .y4m or .mjpeg file that the page sees as its camera. */
 export function launchChromium(camera?: string): Promise<Browser> {
@@ -16,7 +17,7 @@ export function launchChromium(camera?: string): Promise<Browser> {
   ];
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', ...(camera ? fakeCamera : [])],
+    args: ['--disable-gpu', '--disable-quic', LOOPBACK_ONLY, ...(camera ? fakeCamera : [])],
   });
 }
 

@@ -4,6 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { commandIn } from '../../scripts/paths';
+import { refusingMarketplaces } from './refusing-marketplace';
 
 export interface ServerOptions {
   /** Settings, as environment variables. None is taken from the caller's own environment. */
@@ -26,7 +27,8 @@ export class ServerProcess {
   ) {}
 
   static async create(options: ServerOptions = {}): Promise<ServerProcess> {
-    return new ServerProcess(options.env?.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'ticket-inventory-'))), options);
+    const dataDir = options.env?.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'ticket-inventory-')));
+    return new ServerProcess(dataDir, { ...options, env: { ...(await refusingMarketplaces()), ...options.env } });
   }
 
   get url(): string {

@@ -1,0 +1,2 @@
+export { setUpApp } from './app';
+export { expect, expectAccessible, screenshot } from './inspect';
