@@ -1,7 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+// The web build serves its own barcode decoder.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
   input: './theme/global.css',
   configPath: './tailwind.config.ts',
   // Phones default to a rem of 14, which would shrink every size against the web build's 16.

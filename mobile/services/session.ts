@@ -1,17 +1,18 @@
 import type { Profile, Session } from '@ticket-inventory/core';
 import { createStore } from '@/utils/store';
+import { dropKeptFiles } from './airbill-files/device-files';
 import { api } from './api';
 import { restoreClock } from './clock';
 import { clearDownloads } from './device/downloads';
 import { deviceNotifications } from './device/notifications';
 import { clearCache, restoreCache } from './queries/storedCache';
 import { restoreServerAddress } from './serverAddress';
-import { currentSession } from './state';
+import { currentSession, farewell } from './state';
 import { userSecrets, userStorage } from './storage';
 import { emptyShelf } from './storage/plain';
 import { secretShelf } from './storage/secret';
 
-type Landing = '/inventory' | '/orders';
+export type Landing = '/inventory' | '/orders';
 
 const SESSION_KEY = 'session';
 const vault = secretShelf('device:');
@@ -29,6 +30,7 @@ export async function restoreSession(): Promise<void> {
 export async function beginSession(session: Session, opensOn: Landing): Promise<void> {
   await clearCache();
   await vault.set(SESSION_KEY, session);
+  farewell.set(null);
   landing.set(opensOn);
   currentSession.set(session);
 }
@@ -53,11 +55,12 @@ export function forgetEndedSessions(): () => void {
 export async function signOut(userId: string): Promise<void> {
   // Handing a phone over must not depend on a signal.
   await api.call('signOut', {}).catch(() => {});
-  await leaveNothing(userId);
+  await leaveNothing(userId, null);
 }
 
 /** Ends the session on this phone, and erases the user's drafts and unsent edits too. */
-export async function leaveNothing(userId: string): Promise<void> {
+export async function leaveNothing(userId: string, message: string | null): Promise<void> {
+  farewell.set(message);
   currentSession.set(null);
-  await Promise.all([emptyShelf(userStorage(userId)), emptyShelf(userSecrets(userId))]);
+  await Promise.all([emptyShelf(userStorage(userId)), emptyShelf(userSecrets(userId)), dropKeptFiles(userId)]);
 }

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { FloatingTabBar } from '@/components/ui';
 import { useProfile } from '@/contexts/SignedIn';
-import { useRead } from '@/hooks/useRead';
+import { useOrdersBadge } from '@/hooks/orders/useOpenOrders';
 import { t } from '@/i18n';
 
 const TABS = [
@@ -15,7 +15,7 @@ const TABS = [
 
 export function MainTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { isOwner } = useProfile();
-  const badges = { orders: useRead('countOrders', {}).data?.new };
+  const badges = { orders: useOrdersBadge() };
   return (
     <FloatingTabBar
       tabs={TABS.filter(({ name }) => isOwner || name !== 'payments').map(({ name, icon }) => ({

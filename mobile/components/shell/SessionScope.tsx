@@ -1,6 +1,7 @@
 import type { Session } from '@ticket-inventory/core';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
+import { OrderUpkeep } from '@/components/orders/OrderUpkeep';
 import { EditQueueProvider } from '@/contexts/QueuedEdits';
 import { SignedIn } from '@/contexts/SignedIn';
 import { useSessionServices } from '@/hooks/useSessionServices';
@@ -11,6 +12,7 @@ export function SessionScope({ session, children }: { session: Session; children
   return (
     <SignedIn value={session}>
       <StatusBar style="light" />
+      <OrderUpkeep />
       <EditQueueProvider>
         <OfflineFrame>{children}</OfflineFrame>
       </EditQueueProvider>

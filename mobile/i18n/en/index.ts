@@ -8,3 +8,6 @@ export { edits } from './edits';
 export { payments } from './payments';
 export { pricing } from './pricing';
 export { stock } from './stock';
+export { auth } from './auth';
+export { account } from './account';
+export { marketplaces } from './marketplaces';

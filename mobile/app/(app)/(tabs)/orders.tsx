@@ -1,0 +1,1 @@
+export { OrderQueue as default } from '@/components/orders/OrderQueue';

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
+import { AlertsPermissionCard } from '@/components/notifications/AlertsPermissionCard';
+import { FilterPills, Header, PagedList, Screen, SearchBox } from '@/components/ui';
+import { useOrderCounts } from '@/hooks/orders/useOpenOrders';
+import { QUEUE_TABS, useQueue, type QueueTab } from '@/hooks/orders/useQueue';
+import { t } from '@/i18n';
+import { AttentionStrip } from './AttentionStrip';
+import { OrderCard } from './OrderCard';
+
+export function OrderQueue(): ReactElement {
+  const [tab, setTab] = useState<QueueTab>('new');
+  const [typed, setTyped] = useState('');
+  const [settled] = useDebounce(typed.trim(), 250);
+  const search = typed.trim() && settled;
+  const counts = useOrderCounts();
+  const queue = useQueue(tab, search);
+
+  const choose = (chosen: QueueTab): void => {
+    setTyped('');
+    setTab(chosen);
+  };
+  const tabs: QueueTab[] = tab === 'attention' ? [tab, ...QUEUE_TABS] : [...QUEUE_TABS];
+  const view = search ? 'search' : tab;
+  const toDeliver = counts && counts.new + counts.accepted;
+
+  return (
+    <Screen>
+      <Header title={t('orders.title')} subtitle={search ? t('orders.searching') : summaryOf(toDeliver)}>
+        <SearchBox label={t('orders.search')} value={typed} onChange={setTyped} />
+        {!search && (
+          <FilterPills
+            value={tab}
+            onChange={choose}
+            options={tabs.map((value) => ({ value, label: t(`orders.tabs.${value}`), count: counts?.[value] }))}
+          />
+        )}
+      </Header>
+      {counts && <AttentionStrip counts={counts} onPress={() => choose('attention')} />}
+      <PagedList
+        key={view}
+        query={queue}
+        header={view === 'new' && !!queue.data?.length && <AlertsPermissionCard dismissible />}
+        empty={{
+          icon: search ? 'search' : 'receipt-outline',
+          title: t(`orders.empty.${view}.title`),
+          message: t(`orders.empty.${view}.message`),
+        }}
+        renderItem={(order) => (
+          <OrderCard
+            order={order}
+            showState={view === 'search' || view === 'attention'}
+            onPress={() => router.navigate(`/order/${order.id}`)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+function summaryOf(count: number | undefined): string {
+  if (count === undefined) return t('common.loading');
+  return count === 0 ? t('orders.allDelivered') : t('orders.open', { count });
+}
