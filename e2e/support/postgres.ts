@@ -58,6 +58,11 @@ export async function createDatabase(url: string): Promise<string> {
   return new URL(name, url).href;
 }
 
+/** Runs one of PostgreSQL's client programs, and gives what it printed. */
+export function runPostgresTool(name: string, ...args: string[]): string {
+  return execFileSync(join(findPostgres() ?? '', name), args, { encoding: 'utf8' });
+}
+
 function unprivilegedUser(): { uid: number; gid: number } {
   const id = (flag: string): number => Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
   return { uid: id('-u'), gid: id('-g') };
