@@ -5,6 +5,7 @@ export * from './listing-rules';
 export * from './marketplaces';
 export * from './money';
 export * from './order-rules';
+export * from './phone-number';
 export * from './seats';
 export * from './tracking';
 export { CARRIERS, type Carrier } from './tracking-formats';

@@ -61,6 +61,12 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_pushToken_unique" UNIQUE("push_token")
 );
 --> statement-breakpoint
+CREATE TABLE "wrong_sign_ins" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "connections" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"account_id" uuid NOT NULL,
@@ -336,11 +342,13 @@ ALTER TABLE "barcodes" ADD CONSTRAINT "barcodes_listing_id_listings_id_fk" FOREI
 ALTER TABLE "barcodes" ADD CONSTRAINT "barcodes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "accounts_sample_created_at_index" ON "accounts" USING btree ("sample","created_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_expires_at_index" ON "idempotency_keys" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "invites_account_id_index" ON "invites" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "members_account_id_index" ON "members" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "notification_logs_member_id_sent_at_id_index" ON "notification_logs" USING btree ("member_id","sent_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "wrong_sign_ins_expires_at_index" ON "wrong_sign_ins" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "events_account_id_starts_at_id_index" ON "events" USING btree ("account_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "listings_account_id_event_starts_at_id_index" ON "listings" USING btree ("account_id","event_starts_at","id");--> statement-breakpoint
 CREATE INDEX "listings_account_id_state_event_starts_at_id_index" ON "listings" USING btree ("account_id","state","event_starts_at","id");--> statement-breakpoint

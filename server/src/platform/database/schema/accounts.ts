@@ -1,5 +1,5 @@
 import type { NoticeType, NotifyPrefs, Role } from '@ticket-inventory/core';
-import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, instant } from './columns';
 
 /** One row, which lets a start tell whether SECRET_KEY is the one that sealed the data. */
@@ -8,13 +8,17 @@ export const installation = pgTable('installation', {
   keyFingerprint: text().notNull(),
 });
 
-export const accounts = pgTable('accounts', {
-  id: uuid().primaryKey(),
-  name: text().notNull(),
-  ownerUserId: uuid().notNull(),
-  sample: boolean().notNull().default(false),
-  createdAt: instant().notNull(),
-});
+export const accounts = pgTable(
+  'accounts',
+  {
+    id: uuid().primaryKey(),
+    name: text().notNull(),
+    ownerUserId: uuid().notNull(),
+    sample: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.sample, table.createdAt)],
+);
 
 /** A user belongs to one account, so the member row is also the user. */
 export const members = pgTable(
@@ -46,6 +50,17 @@ export const sessions = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.memberId)],
+);
+
+/** Kept for unknown emails too, so that the limit does not tell which ones have an account. */
+export const wrongSignIns = pgTable(
+  'wrong_sign_ins',
+  {
+    emailHash: text().primaryKey(),
+    count: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
 );
 
 export const invites = pgTable(

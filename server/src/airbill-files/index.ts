@@ -1,0 +1,1 @@
+export { prepareAirbillFile } from './prepare';
