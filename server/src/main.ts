@@ -2,6 +2,9 @@
 import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
+import Fastify from 'fastify';
+import { resetPassword } from './accounts';
+import { openContext } from './platform/open-context';
 import { OperatorError } from './platform/operator-error';
 import { loadSettings, type Settings } from './platform/settings';
 import { createServer } from './server';
@@ -22,9 +25,10 @@ try {
   process.exit(1);
 }
 
-async function run([verb = 'serve', ...operands]: string[]): Promise<void> {
+async function run([verb = 'serve', email, ...extra]: string[]): Promise<void> {
   if (['help', '--help', '-h'].includes(verb)) return console.log(USAGE);
-  if (verb === 'serve' && operands.length === 0) return serve(await loadSettings(process.env));
+  if (verb === 'serve' && !email) return serve(await loadSettings(process.env));
+  if (verb === 'reset-password' && email && extra.length === 0) return reset(await loadSettings(process.env), email);
   throw new OperatorError(USAGE);
 }
 
@@ -40,6 +44,13 @@ async function serve(settings: Settings): Promise<void> {
   console.log(`Ticket Inventory is running at ${address}/`);
   // Tells a parent that forked this process that it is ready, and where.
   process.send?.({ port: (app.server.address() as AddressInfo).port });
+}
+
+async function reset(settings: Settings, email: string): Promise<void> {
+  const silentLog = Fastify().log;
+  const { context, close } = await openContext(settings, silentLog, () => new Date());
+  const password = await resetPassword(context, email).finally(close);
+  console.log(`${email} is signed out everywhere. Their new password is: ${password}`);
 }
 
 /** Ctrl-C under npm arrives twice, so a repeated signal must not cut the drain short. */
