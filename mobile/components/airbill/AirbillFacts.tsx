@@ -24,9 +24,7 @@ export function AirbillFacts({ order, airbill }: { order: ShownOrder; airbill: A
         label={t('fulfil.airbill.shipped', { time: phoneTime(airbill.shippedAt) })}
         value={airbill.carrier || t('fulfil.airbill.seeFile')}
       />
-      {!!airbill.tracking && (
-        <CopyFact icon="locate-outline" label={t('fulfil.airbill.tracking')} value={airbill.tracking} />
-      )}
+      {!!airbill.tracking && <CopyFact label={t('fulfil.airbill.tracking')} value={airbill.tracking} />}
       {airbill.fileType === 'image/jpeg' && !!photo && <PhotoPreview uri={photo} />}
       {airbill.fileType && (
         <Button

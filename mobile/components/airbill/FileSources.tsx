@@ -5,8 +5,6 @@ import type { Attaching } from '@/hooks/fulfilment/useAttachment';
 import { t } from '@/i18n';
 import { FILE_SOURCES, type FileSource } from '@/services/airbill-files/pick';
 
-const ICONS = { camera: 'camera-outline', library: 'images-outline', pdf: 'document-outline' } as const;
-
 interface FileSourcesProps {
   attaching: Attaching;
   replacing: boolean;
@@ -29,8 +27,7 @@ export function FileSources({ attaching, replacing, hint, onChosen }: FileSource
           <Button
             key={source}
             compact
-            variant="neutral"
-            icon={ICONS[source]}
+            variant="soft"
             label={t(`fulfil.file.${source}`)}
             accessibilityLabel={t(`fulfil.file.from.${source}`)}
             busy={attaching.choosing === source}

@@ -30,7 +30,7 @@ export function ListingBarcodes({ listing, onServer }: { listing: Listing; onSer
 
   return (
     <Screen>
-      <Header back title={t('barcodes.title')} subtitle={`${listing.event.name}\n${listingPlace(listing)}`} />
+      <Header back title={t('barcodes.title')} subtitle={`${listingPlace(listing)}\n${listing.event.name}`} />
       <View className="gap-3 px-4 pt-4">
         <CodeEntry seat={target} intake={intake} />
         {!loading && (

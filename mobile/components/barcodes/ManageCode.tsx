@@ -54,7 +54,7 @@ export function ManageSheet({ barcode, onClosed }: { barcode: Barcode; onClosed:
       onClosed={onClosed}
     >
       {reveal.data ? (
-        <CopyFact icon="barcode-outline" label={t('barcodes.manage.code')} value={reveal.data.code} />
+        <CopyFact label={t('barcodes.manage.code')} value={reveal.data.code} />
       ) : (
         <Button
           variant="soft"

@@ -33,6 +33,7 @@ export function ReferenceField({ order, value, error, onChange }: ReferenceField
       <TextField
         {...VERBATIM}
         multiline
+        style={{ minHeight: 52, maxHeight: 132 }}
         label={t('fulfil.transfer.label')}
         hint={count > 0 ? links : t('fulfil.transfer.hint')}
         value={value}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { marketplaceOf, placeOf, ticketsOf } from '@/components/orders/orderText';
 import { Recipient } from '@/components/orders/Recipient';
-import { Button, Notice, OptionRow, Section } from '@/components/ui';
+import { Button, Card, Notice, OptionRow, Section } from '@/components/ui';
 import { useDelivery } from '@/hooks/fulfilment/useDelivery';
 import { t } from '@/i18n';
 import { referenceOf, referenceProblem } from '@/utils/deliveryInput';
@@ -42,7 +42,7 @@ export function TransferForm({ work, claiming }: FormProps): ReactElement {
           <Recipient order={order} />
         )}
       </Section>
-      <Section icon="link-outline" title={t('fulfil.transfer.enter')}>
+      <Card>
         <ReferenceField
           order={order}
           value={transferRef}
@@ -55,7 +55,7 @@ export function TransferForm({ work, claiming }: FormProps): ReactElement {
           selected={!!draft.confirmedSent}
           onPress={() => edit({ confirmedSent: !draft.confirmedSent })}
         />
-      </Section>
+      </Card>
     </WorkBody>
   );
 }

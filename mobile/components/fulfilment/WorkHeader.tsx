@@ -16,7 +16,7 @@ export function WorkHeader({ order }: { order: Order }): ReactElement {
       title={t(`fulfil.title.${order.fulfilment.method}`)}
       action={due ? <Countdown order={order} /> : <StatePill state={order.state} />}
     >
-      <View className="-mt-1">
+      <View className="-mt-1 pr-8">
         <Text variant="strong" colour="on-solid" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {order.event.name}
         </Text>

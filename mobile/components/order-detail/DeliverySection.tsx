@@ -38,7 +38,7 @@ export function DeliverySection({ order }: { order: ShownOrder }): ReactElement 
       title={t(order.airbill ? 'fulfil.airbill.title' : 'orders.detail.delivered')}
       action={correct}
     >
-      {!!transferRef && <CopyFact icon="link-outline" label={t('orders.detail.reference')} value={transferRef} />}
+      {!!transferRef && <CopyFact label={t('orders.detail.reference')} value={transferRef} />}
       {order.airbill && <AirbillFacts order={order} airbill={order.airbill} />}
       {method === 'barcode' && <SentBarcodes order={order} />}
       {completable && (

@@ -1,7 +1,7 @@
 import { awaitsDelivery, formatMoney, type Order } from '@ticket-inventory/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, CardFooter, CardHeading, CardWell, FactLine, Text } from '@/components/ui';
+import { Card, IconTile, Text } from '@/components/ui';
 import { t } from '@/i18n';
 import { Countdown } from './Countdown';
 import { FlagPills, StatePill } from './OrderPills';
@@ -11,39 +11,43 @@ interface OrderCardProps {
   order: Order;
   /** For a list that mixes the tabs. */
   showState?: boolean;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
+/** Tighter than the other cards, because a busy day is a long queue. */
 export function OrderCard({ order, showState, onPress }: OrderCardProps): ReactElement {
-  const { method } = order.fulfilment;
-  const due = awaitsDelivery(order.state, order.delivery?.status);
-  const stateInDoubt =
-    showState || order.state === 'cancelled' || order.state === 'rejected' || order.state === 'completed';
+  const { state, delivery, fulfilment } = order;
+  const closed = state === 'cancelled' || state === 'rejected' || state === 'completed';
   return (
     <Card onPress={onPress} testID="order-row">
-      <CardHeading
-        icon={METHOD_ICONS[method]}
-        tone={order.oversold || order.delivery?.status === 'refused' ? 'danger' : 'brand'}
-        title={order.event.name}
-        subtitle={eventStartOf(order)}
-      />
-      <CardWell>
-        <FactLine icon="ticket-outline" text={`${ticketsOf(order)} · ${placeOf(order)}`} />
-        <FactLine icon="storefront-outline" text={`${marketplaceOf(order)} · ${order.externalOrderId}`} />
-      </CardWell>
-      <CardFooter>
-        <View>
+      <View className="-my-0.5 flex-row gap-3">
+        <IconTile
+          name={METHOD_ICONS[fulfilment.method]}
+          tone={order.oversold || delivery?.status === 'refused' ? 'danger' : 'brand'}
+          shape="small"
+        />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={1}>
+            {order.event.name}
+          </Text>
+          <Text variant="small" colour="muted">
+            {eventStartOf(order)}
+          </Text>
+          <Text variant="smallStrong">{`${ticketsOf(order)} · ${placeOf(order)}`}</Text>
+          <Text variant="small" colour="muted">{`${marketplaceOf(order)} · ${order.externalOrderId}`}</Text>
+        </View>
+      </View>
+      <View className="-mb-1 flex-row flex-wrap items-center gap-1.5 border-t border-line pt-2.5">
+        <View className="grow flex-row items-baseline gap-1.5">
           <Text variant="strong">{formatMoney(order.payoutExpected)}</Text>
           <Text variant="caption" colour="muted">
-            {t(`orders.method.${method}`)}
+            {t(`orders.method.${fulfilment.method}`)}
           </Text>
         </View>
-        <View className="min-w-[55%] flex-1 flex-row flex-wrap justify-end gap-1.5">
-          {stateInDoubt && <StatePill state={order.state} />}
-          <FlagPills order={order} />
-          {due && <Countdown order={order} />}
-        </View>
-      </CardFooter>
+        {awaitsDelivery(state, delivery?.status) && <Countdown order={order} />}
+        {(showState || closed) && <StatePill state={state} />}
+        <FlagPills order={order} />
+      </View>
     </Card>
   );
 }

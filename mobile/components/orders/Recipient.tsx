@@ -12,13 +12,13 @@ export function Recipient({ order }: { order: Order }): ReactElement {
   const missing = (method === 'mobile' && !email) || (method === 'physical' && !address);
   return (
     <>
-      {!!name && <CopyFact icon="person-outline" label={t('orders.detail.name')} value={name} />}
-      {!!email && <CopyFact icon="mail-outline" label={t('orders.detail.email')} value={email} />}
-      {!!address && <CopyFact icon="location-outline" label={t('orders.detail.address')} value={address} />}
+      {!!name && <CopyFact label={t('orders.detail.name')} value={name} />}
+      {!!email && <CopyFact label={t('orders.detail.email')} value={email} />}
+      {!!address && <CopyFact label={t('orders.detail.address')} value={address} />}
       {missing && (
         <Notice tone="warning" message={t(`orders.noRecipient.${method}`, { marketplace: marketplaceOf(order) })} />
       )}
-      <CopyFact icon="receipt-outline" label={t('orders.detail.number')} value={order.externalOrderId} />
+      <CopyFact label={t('orders.detail.number')} value={order.externalOrderId} />
     </>
   );
 }

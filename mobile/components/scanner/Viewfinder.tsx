@@ -59,15 +59,16 @@ export function Viewfinder({ reads, aim, live, onSight, onClose, onFail }: Viewf
           style={StyleSheet.absoluteFill}
         />
       )}
+      <View className="pointer-events-none absolute inset-0 bg-black/15" />
       <View className="pointer-events-none absolute inset-x-16 bottom-12 top-5 rounded-2xl border-2 border-accent" />
       <View className="flex-row justify-between">
         <IconButton
-          variant={torch ? 'header' : 'glass'}
+          variant={torch ? 'primary' : 'neutral'}
           icon={torch ? 'flashlight' : 'flashlight-outline'}
           label={t(torch ? 'barcodes.camera.torchOff' : 'barcodes.camera.torchOn')}
           onPress={() => setTorch(!torch)}
         />
-        <IconButton variant="glass" icon="close" label={t('barcodes.camera.close')} onPress={onClose} />
+        <IconButton variant="neutral" icon="close" label={t('barcodes.camera.close')} onPress={onClose} />
       </View>
       <View aria-live="polite" className="self-center">
         <Pill tone="brand" icon="scan" label={aim} />

@@ -19,10 +19,9 @@ export const fulfil = {
     queue: 'Back to orders',
   },
   transfer: {
-    send: '1. Send the tickets',
-    enter: '2. Enter the reference',
+    send: 'Send the tickets to',
     label: 'Transfer reference',
-    hint: 'A confirmation number, a link, or one link a seat.',
+    hint: 'A confirmation number, or links.',
     links: { one: '1 link', other: '%{count} links' },
     buyer_email: 'This is only the buyer’s email. The marketplace expects a confirmation number or link.',
     link_count: 'There are %{links} for %{tickets}. Check that none is missing or extra.',

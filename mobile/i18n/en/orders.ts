@@ -49,7 +49,7 @@ export const orders = {
     cancelled: 'Cancelled',
   },
   delivery: { sending: 'Sending', confirmed: 'Confirmed', refused: 'Refused', recorded: 'Recorded' },
-  method: { mobile: 'Mobile transfer', barcode: 'Barcodes', physical: 'Ship' },
+  method: { mobile: 'Transfer', barcode: 'Barcodes', physical: 'Airbill' },
   flags: {
     oversold: 'Oversold',
     notTogether: 'Seats not together',
