@@ -1,6 +1,18 @@
 import { accountsFeature } from './accounts';
+import { barcodesFeature } from './barcodes';
+import { changesFeature } from './changes';
+import { inventoryFeature } from './inventory';
 import { notificationsFeature } from './notifications';
+import { payoutsFeature } from './payouts';
 import type { Feature } from './platform/feature';
 import { platformFeature } from './platform/platform-feature';
 
-export const features: readonly Feature[] = [platformFeature, accountsFeature, notificationsFeature];
+export const features: readonly Feature[] = [
+  platformFeature,
+  accountsFeature,
+  notificationsFeature,
+  inventoryFeature,
+  barcodesFeature,
+  payoutsFeature,
+  changesFeature,
+];

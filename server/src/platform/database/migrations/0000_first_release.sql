@@ -350,8 +350,10 @@ CREATE INDEX "notification_logs_member_id_sent_at_id_index" ON "notification_log
 CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "wrong_sign_ins_expires_at_index" ON "wrong_sign_ins" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "events_account_id_starts_at_id_index" ON "events" USING btree ("account_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_search_index" ON "events" USING gin (("name" || ' ' || "venue") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "listings_account_id_event_starts_at_id_index" ON "listings" USING btree ("account_id","event_starts_at","id");--> statement-breakpoint
 CREATE INDEX "listings_account_id_state_event_starts_at_id_index" ON "listings" USING btree ("account_id","state","event_starts_at","id");--> statement-breakpoint
+CREATE INDEX "listings_section_index" ON "listings" USING btree ("account_id",lower("section"),"event_starts_at","id");--> statement-breakpoint
 CREATE INDEX "listings_event_id_index" ON "listings" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "listings_pricing_rule_id_id_index" ON "listings" USING btree ("pricing_rule_id","id");--> statement-breakpoint
 CREATE INDEX "price_changes_listing_id_at_index" ON "price_changes" USING btree ("listing_id","at");--> statement-breakpoint

@@ -19,7 +19,10 @@ export const events = pgTable(
     startsAt: instant().notNull(),
     externalIds: jsonb().$type<Partial<Record<Marketplace, string>>>().notNull().default({}),
   },
-  (table) => [index().on(table.accountId, table.startsAt, table.id)],
+  (table) => [
+    index().on(table.accountId, table.startsAt, table.id),
+    index('events_search_index').using('gin', sql`(${table.name} || ' ' || ${table.venue}) gin_trgm_ops`),
+  ],
 );
 
 export const listings = pgTable(
@@ -60,6 +63,7 @@ export const listings = pgTable(
   (table) => [
     index().on(table.accountId, table.eventStartsAt, table.id),
     index().on(table.accountId, table.state, table.eventStartsAt, table.id),
+    index('listings_section_index').on(table.accountId, sql`lower(${table.section})`, table.eventStartsAt, table.id),
     index().on(table.eventId),
     index().on(table.pricingRuleId, table.id),
     check('listings_available', sql`${table.quantityAvailable} between 0 and ${table.quantityTotal}`),

@@ -1,0 +1,67 @@
+import { id, instantInput, type Listing, type Page, type Parsed } from '@ticket-inventory/core';
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import type { Db } from '../platform/database/database';
+import { events, listings } from '../platform/database/schema';
+import { readCursor, toPage } from '../platform/http/paging';
+import type { StockedListing } from '../stock';
+import { eventMatches } from './events';
+import { listingView, offersOf } from './listing-views';
+import { onVenueDays } from './venue-days';
+
+const listingCursor = z.tuple([instantInput, id]);
+
+export async function listListings(
+  db: Db,
+  accountId: string,
+  { eventId, state, from, to, q, cursor, limit }: Parsed<'listListings', 'query'>,
+): Promise<Page<Listing>> {
+  const after = readCursor(cursor, listingCursor);
+  const filters = and(
+    eq(listings.accountId, accountId),
+    state ? eq(listings.state, state) : ne(listings.state, 'deleted'),
+    eventId ? eq(listings.eventId, eventId) : undefined,
+    after && sql`(${listings.eventStartsAt}, ${listings.id}) > (${after[0].toISOString()}, ${after[1]})`,
+    await onVenueDays(db, accountId, from, to),
+  );
+  const select = (match?: SQL): Promise<StockedListing[]> => firstListings(db, and(filters, match), limit + 1);
+  // Each way of matching has its own index, which one query with OR could not use.
+  const rows = q
+    ? inListOrder([
+        ...(await select(and(eq(events.accountId, accountId), eventMatches(q)))),
+        ...(await select(sql`lower(${listings.section}) = lower(${q})`)),
+      ])
+    : await select();
+  const page = toPage(rows, limit, sortKey, (listing) => listing);
+  const offers = await offersOf(
+    db,
+    page.items.map((listing) => listing.id),
+  );
+  const items = page.items.map((listing) =>
+    listingView(
+      listing,
+      offers.filter((offer) => offer.listingId === listing.id),
+    ),
+  );
+  return { ...page, items };
+}
+
+async function firstListings(db: Db, where: SQL | undefined, count: number): Promise<StockedListing[]> {
+  const rows = await db
+    .select({ listing: listings, event: events })
+    .from(listings)
+    .innerJoin(events, and(eq(events.id, listings.eventId), eq(events.startsAt, listings.eventStartsAt)))
+    .where(where)
+    .orderBy(listings.eventStartsAt, listings.id)
+    .limit(count);
+  return rows.map(({ listing, event }) => ({ ...listing, event }));
+}
+
+function sortKey(listing: StockedListing): string[] {
+  return [listing.eventStartsAt.toISOString(), listing.id];
+}
+
+function inListOrder(rows: readonly StockedListing[]): StockedListing[] {
+  const distinct = new Map(rows.map((listing) => [sortKey(listing).join(), listing]));
+  return [...distinct].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, listing]) => listing);
+}
