@@ -1,13 +1,14 @@
 import type { Feature } from '../platform/feature';
-import { forgetFinishedJobs, openQueues } from './queues';
+import { listNotifications } from './log';
+import { savePushToken } from './push-tokens';
+import { forgetFinishedJobs } from './queues';
+import { startWorkers } from './workers';
 
 export { channelsOf } from './channels';
-export { dropNotices, type Notice, queueNotice } from './queues';
+export { dropNotices, queueNotice } from './queues';
 
 export const notificationsFeature: Feature = {
+  handlers: { savePushToken, listNotifications },
   chores: [forgetFinishedJobs],
-  async start({ jobs }) {
-    await openQueues(jobs);
-    return async () => undefined;
-  },
+  start: startWorkers,
 };
