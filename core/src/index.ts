@@ -6,6 +6,7 @@ export * from './marketplaces';
 export * from './money';
 export * from './order-rules';
 export * from './phone-number';
+export * from './pricing';
 export * from './seats';
 export * from './tracking';
 export { CARRIERS, type Carrier } from './tracking-formats';

@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts';
+import { analyticsFeature } from './analytics';
 import { barcodesFeature } from './barcodes';
 import { changesFeature } from './changes';
 import { inventoryFeature } from './inventory';
@@ -14,5 +15,6 @@ export const features: readonly Feature[] = [
   inventoryFeature,
   barcodesFeature,
   payoutsFeature,
+  analyticsFeature,
   changesFeature,
 ];

@@ -5,6 +5,10 @@ import { dayInput, id, marketplaceId, money, optionalText } from './fields';
 const totals = z.object({ revenue: money, profit: money, ticketsSold: z.int() });
 
 const analytics = totals.extend({
+  /**
+   * Sold ÷ (sold + still unsold). Still unsold are the tickets available now, paused ones too, in listings that existed
+   * by the range's end and whose event had not started before the range began.
+   */
   sellThroughPercent: z.number().nullable(),
   averageDaysToSell: z.number().nullable(),
   /** The figures count simulated sales. */

@@ -54,6 +54,9 @@ const pricePreview = z.object({
 });
 export type PricePreview = z.infer<typeof pricePreview>;
 
+/** Says so when no connected marketplace reports comparables, or when one could not be asked. */
+const notice = z.string().nullable();
+
 const ruleCall = { access: 'owner', params: byId } as const;
 
 export const pricingEndpoints = {
@@ -101,8 +104,7 @@ export const pricingEndpoints = {
     answer: z.object({
       items: z.array(pricePreview),
       nextCursor: z.string().nullable(),
-      /** Says so when no connected marketplace reports comparables, or when one could not be asked. */
-      notice: z.string().nullable(),
+      notice,
     }),
     slow: true,
   },
@@ -111,7 +113,7 @@ export const pricingEndpoints = {
     method: 'POST',
     path: '/pricing-rules/:id/run',
     summary: 'Runs the rule now, and answers once the new prices are stored',
-    answer: z.object({ checked: z.int(), changed: z.int() }),
+    answer: z.object({ checked: z.int(), changed: z.int(), notice }),
     changes: ['rules', 'listings'],
     slow: true,
   },
