@@ -8,8 +8,8 @@ export function cents(count: number): Cents {
   return count as Cents;
 }
 
-const POINT_DECIMAL = /^(\d{1,3}(?:,\d{3})+|\d*)(?:\.(\d{0,2}))?$/;
-const COMMA_DECIMAL = /^(\d{1,3}(?:\.\d{3})+|\d*),(\d{0,2})$/;
+const POINT_DECIMAL = /^([1-9]\d{0,2}(?:,\d{3})+|\d*)(?:\.(\d{0,2}))?$/;
+const COMMA_DECIMAL = /^([1-9]\d{0,2}(?:\.\d{3})+|\d*),(\d{0,2})$/;
 
 /** Reads "100", "$1,250.50" or a decimal-comma keypad's "99,5". Null for anything else, such as a third decimal. */
 export function parseMoney(typed: string): Cents | null {
