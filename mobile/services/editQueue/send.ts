@@ -24,14 +24,16 @@ export async function sendEdit(edit: QueuedEdit, storage: QueueStorage): Promise
     return barcode;
   }
   if (change.kind === 'create') {
-    const body = { ...change.fields, ...(await sendEvent(change.event)), id: listingId };
+    await sendEvent(change.event);
+    const body = { ...change.fields, id: listingId };
     return show('createListing', await api.call('createListing', { body }, once));
   }
   const version = versionToSend(storage.state.get(), listingId, change.version);
   if (change.kind === 'delete') {
     return show('deleteListing', await api.call('deleteListing', { params, body: { version } }, once));
   }
-  const body = { ...change.fields, ...(await sendEvent(change.event)), version };
+  await sendEvent(change.event);
+  const body = { ...change.fields, version };
   return show('editListing', await api.call('editListing', { params, body }, once));
 }
 
@@ -45,11 +47,14 @@ export function refusalOf(failure: unknown): Refusal | null {
 }
 
 /** An event's id is also its Idempotency-Key, so that every listing that names a new event can send it. */
-async function sendEvent(event: ChosenEvent | undefined): Promise<{ eventId?: string }> {
-  if (!event?.unsent) return {};
+async function sendEvent(event: ChosenEvent | undefined): Promise<void> {
+  if (!event?.unsent) return;
   const { id, name, venue, venueTimeZone, startsAt, unsent } = event;
   const body = { id, name, venue, venueTimeZone, startsAt, ...unsent };
-  return { eventId: (await api.call('createEvent', { body }, { idempotencyKey: id })).id };
+  await api.call('createEvent', { body }, { idempotencyKey: id }).catch((failure: CallFailure) => {
+    // A week after its first use the key has expired, and the event is refused as already there.
+    if (failure.code !== 'conflict') throw failure;
+  });
 }
 
 /** The lists are mended at once: the connection may drop again before they have been refetched. */
