@@ -23,13 +23,13 @@ export const MARKETPLACE_NAMES: Record<Marketplace, string> = {
   gametime: 'Gametime',
 };
 
-export type CredentialField = 'clientId' | 'clientSecret' | 'refreshToken' | 'token' | 'secret' | 'officeId';
+export type CredentialField = 'clientId' | 'clientSecret' | 'refreshToken' | 'token' | 'secret' | 'officeId' | 'userId';
 
 /** What a seller enters to connect each marketplace that has a live adapter. */
 export const CREDENTIAL_FIELDS: Partial<Record<Marketplace, readonly CredentialField[]>> = {
   stubhub: ['clientId', 'clientSecret', 'refreshToken'],
   viagogo: ['clientId', 'clientSecret', 'refreshToken'],
-  ticketevolution: ['token', 'secret', 'officeId'],
+  ticketevolution: ['token', 'secret', 'officeId', 'userId'],
 };
 
 export function marketplaceLabel(marketplace: Marketplace, simulated: boolean): string {

@@ -1,5 +1,5 @@
 import type { ConnectionStatus, Marketplace } from '@ticket-inventory/core';
-import { boolean, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, primaryKey, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts';
 import { CASCADE, instant } from './columns';
 
@@ -14,6 +14,8 @@ export const connections = pgTable(
     status: text().$type<ConnectionStatus>().notNull(),
     simulated: boolean().notNull(),
     sealedCredentials: text(),
+    /** Someone is trading the single-use refresh token for the next. It runs on the database's clock. */
+    refreshingUntil: timestamp({ withTimezone: true }),
     lastSyncAt: instant(),
     lastError: text(),
     /** Set while pushes fail, so that an outage is announced once. */
@@ -30,6 +32,18 @@ export const connections = pgTable(
     reservedUntil: timestamp({ withTimezone: true }),
   },
   (table) => [unique().on(table.accountId, table.marketplace)],
+);
+
+/** What the seller has been told about records that could not be taken in, so that each is said once. */
+export const connectionWarnings = pgTable(
+  'connection_warnings',
+  {
+    connectionId: uuid()
+      .notNull()
+      .references(() => connections.id, CASCADE),
+    message: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.connectionId, table.message] })],
 );
 
 export type ConnectionRow = typeof connections.$inferSelect;
