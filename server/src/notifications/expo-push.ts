@@ -24,6 +24,8 @@ export interface Receipt {
   to: string;
 }
 
+type Answer = ExpoPushTicket | ExpoPushReceipt | undefined;
+
 /** Expo refuses a whole request whose tokens belong to several projects, and lists them by project. */
 const mixedProjects = z.object({
   code: z.literal('PUSH_TOO_MANY_EXPERIENCE_IDS'),
@@ -59,6 +61,7 @@ export class ExpoPush implements Sender {
       db,
       batch.filter(({ id }) => isGone(tickets.get(id))).map(({ data }) => data.to),
     );
+    this.warnOf([...tickets.values()]);
     await paced;
     return new Map(batch.map(({ id }) => [id, outcomeOf(tickets.get(id))]));
   }
@@ -67,6 +70,7 @@ export class ExpoPush implements Sender {
   async readReceipts(batch: Job<Receipt>[]): Promise<JobResult[]> {
     const waiting = batch.map(({ data }) => data);
     const answers = await this.expo.getPushNotificationReceiptsAsync(waiting.map(({ ticketId }) => ticketId));
+    this.warnOf(Object.values(answers));
     const failed = waiting.filter(({ ticketId }) => answers[ticketId]?.status === 'error');
     await retireTokens(
       this.context.db,
@@ -81,6 +85,14 @@ export class ExpoPush implements Sender {
 
   close(): Promise<void> {
     return this.agent.destroy();
+  }
+
+  /** Errors such as InvalidCredentials are the operator's to mend. */
+  private warnOf(answers: Answer[]): void {
+    const errors = new Set(
+      answers.flatMap((answer) => (answer?.status === 'error' && !isGone(answer) ? [answer.details?.error] : [])),
+    );
+    if (errors.size > 0) this.context.log.warn({ errors: [...errors] }, 'Expo could not deliver some pushes');
   }
 
   /** By job id. A job has no ticket when Expo did not answer. */
@@ -117,6 +129,6 @@ function outcomeOf(ticket: ExpoPushTicket | undefined): Outcome {
   return !ticket || ticket.details?.error === 'MessageRateExceeded' ? 'outage' : 'refused';
 }
 
-function isGone(answer: ExpoPushTicket | ExpoPushReceipt | undefined): boolean {
+function isGone(answer: Answer): boolean {
   return answer?.status === 'error' && answer.details?.error === 'DeviceNotRegistered';
 }
