@@ -2,7 +2,7 @@ import { type Analytics, cents, moneyText, type Parsed, sumCents } from '@ticket
 import { secondsInDay } from 'date-fns/constants';
 import type { Db } from '../platform/database/database';
 import { periodOf } from './period';
-import { eventNames, type SalesGroup, salesGroups, stillUnsold } from './sales-queries';
+import { type Sales, salesByEvent, salesByMarketplace, stillUnsold } from './sales-queries';
 
 export async function readAnalytics(
   db: Db,
@@ -10,12 +10,11 @@ export async function readAnalytics(
   range: Parsed<'readAnalytics', 'query'>,
 ): Promise<Analytics> {
   const period = periodOf(range);
-  const [groups, unsold] = await Promise.all([salesGroups(db, accountId, period), stillUnsold(db, accountId, period)]);
-  const marketplaces = groups.filter(({ marketplace }) => marketplace !== null);
-  const names = await eventNames(
-    db,
-    groups.flatMap(({ eventId }) => eventId ?? []),
-  );
+  const [marketplaces, events, unsold] = await Promise.all([
+    salesByMarketplace(db, accountId, period),
+    salesByEvent(db, accountId, period),
+    stillUnsold(db, accountId, period),
+  ]);
   const totals = totalsOf(marketplaces);
   const ticketSeconds = marketplaces.reduce((sum, group) => sum + group.ticketSeconds, 0);
   return {
@@ -23,16 +22,12 @@ export async function readAnalytics(
     sellThroughPercent: toOneDecimal(100 * totals.ticketsSold, totals.ticketsSold + unsold),
     averageDaysToSell: toOneDecimal(ticketSeconds / secondsInDay, totals.ticketsSold),
     simulated: marketplaces.some(({ simulated }) => simulated),
-    byMarketplace: groups.flatMap((group) =>
-      group.marketplace ? { marketplace: group.marketplace, ...totalsOf([group]) } : [],
-    ),
-    byEvent: groups.flatMap((group) =>
-      group.eventId ? { eventId: group.eventId, name: names.get(group.eventId) ?? '', ...totalsOf([group]) } : [],
-    ),
+    byMarketplace: marketplaces.map((sales) => ({ marketplace: sales.marketplace, ...totalsOf([sales]) })),
+    byEvent: events.map((sales) => ({ eventId: sales.eventId, name: sales.name, ...totalsOf([sales]) })),
   };
 }
 
-function totalsOf(groups: readonly SalesGroup[]): Pick<Analytics, 'revenue' | 'profit' | 'ticketsSold'> {
+function totalsOf(groups: readonly Sales[]): Pick<Analytics, 'revenue' | 'profit' | 'ticketsSold'> {
   const revenue = sumCents(groups.map((group) => group.revenue));
   const cost = sumCents(groups.map((group) => group.cost));
   return {

@@ -1,5 +1,6 @@
 import { id, instantInput, type Listing, type Page, type Parsed } from '@ticket-inventory/core';
-import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, ne, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 import type { Db } from '../platform/database/database';
 import { events, listings } from '../platform/database/schema';
@@ -24,11 +25,12 @@ export async function listListings(
     after && sql`(${listings.eventStartsAt}, ${listings.id}) > (${after[0].toISOString()}, ${after[1]})`,
     await onVenueDays(db, accountId, from, to),
   );
-  const select = (match?: SQL): Promise<StockedListing[]> => firstListings(db, and(filters, match), limit + 1);
+  const select = (match?: SQL, startsAt: PgColumn = listings.eventStartsAt): Promise<StockedListing[]> =>
+    firstListings(db, and(filters, match, after && gte(startsAt, after[0])), startsAt, limit + 1);
   // Each way of matching has its own index, which one query with OR could not use.
   const rows = q
     ? inListOrder([
-        ...(await select(and(eq(events.accountId, accountId), eventMatches(q)))),
+        ...(await select(and(eq(events.accountId, accountId), eventMatches(q)), events.startsAt)),
         ...(await select(sql`lower(${listings.section}) = lower(${q})`)),
       ])
     : await select();
@@ -46,13 +48,19 @@ export async function listListings(
   return { ...page, items };
 }
 
-async function firstListings(db: Db, where: SQL | undefined, count: number): Promise<StockedListing[]> {
+/** Both tables hold the event's start. The one that `startsAt` names is the one whose index is walked. */
+async function firstListings(
+  db: Db,
+  where: SQL | undefined,
+  startsAt: PgColumn,
+  count: number,
+): Promise<StockedListing[]> {
   const rows = await db
     .select({ listing: listings, event: events })
     .from(listings)
-    .innerJoin(events, and(eq(events.id, listings.eventId), eq(events.startsAt, listings.eventStartsAt)))
+    .innerJoin(events, eq(events.id, listings.eventId))
     .where(where)
-    .orderBy(listings.eventStartsAt, listings.id)
+    .orderBy(startsAt, listings.id)
     .limit(count);
   return rows.map(({ listing, event }) => ({ ...listing, event }));
 }
