@@ -58,7 +58,7 @@ it('checks a rule’s fields, then edits and deletes it', async () => {
   const seller = await app.signUp();
   const page = await app.open({ as: seller, path: '/pricing' });
   await button(page, 'Add rule').click();
-  await page.getByRole('radio', { name: 'Undercut by percent' }).click();
+  await page.getByRole('radio', { name: 'Undercut by %' }).click();
   await fillIn(page, { Name: 'Five off', 'Step, in percent': '5', 'Run interval, in minutes': '14' });
   await button(page, 'Save rule').click();
   await expect(shown(page, /Enter a whole number from 15/)).toBeVisible();

@@ -29,7 +29,7 @@ export function fieldText(listing: Listing, field: EditedField): string {
     case 'targets':
       return marketplaceNames(listing.targets) || t('stock.none');
     case 'paused':
-      return t(listing.paused ? 'stock.state.paused' : 'edits.conflict.onSale');
+      return t(listing.paused ? 'stock.state.paused' : 'edits.conflict.notPaused');
     case 'pricingRuleId':
       return t(listing.pricingRuleId ? 'stock.detail.hasRule' : 'stock.detail.noRule');
     case 'costEach':

@@ -7,6 +7,7 @@ import { useLeaveWhenSaved } from '@/hooks/useLeaveWhenSaved';
 import { t } from '@/i18n';
 import type { ListingFields } from '@/services/editQueue';
 import type { ShownListing } from '@/services/editQueue/overlay';
+import { valuesOf } from '@/utils/listingForm';
 import { EventSection } from './EventSection';
 import { PricesSection } from './PricesSection';
 import { SeatsSection } from './SeatsSection';
@@ -21,9 +22,10 @@ export function ListingForm({ listing }: { listing?: ShownListing }): ReactEleme
   const { control } = form;
   const { isDirty, errors } = useFormState({ control });
 
-  const { root, ...onFields } = errors;
-  const fields = Object.keys(onFields).map((field) => t(`stock.field.${field as keyof ListingFields}`));
-  const problem = fields.length > 0 ? t('stock.form.checkFields', { fields: fields.join(', ') }) : root?.message;
+  // The fields at fault may be off screen, so the footer names them, in the form's order.
+  const faulty = Object.keys(valuesOf()).filter((field) => field in errors);
+  const fields = faulty.map((field) => t(`stock.field.${field as keyof ListingFields}`));
+  const problem = fields.length > 0 ? t('stock.form.checkFields', { fields: fields.join(', ') }) : errors.root?.message;
 
   return (
     <FormScreen

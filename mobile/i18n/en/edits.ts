@@ -33,6 +33,6 @@ export const edits = {
     compare: '%{field}: %{theirs} on the server, %{mine} in your copy',
     keepTheirs: 'Keep server’s',
     keepMine: 'Keep mine',
-    onSale: 'On sale',
+    notPaused: 'Not paused',
   },
 };

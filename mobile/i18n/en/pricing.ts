@@ -10,8 +10,8 @@ export const pricing = {
   active: 'Active',
   inactive: 'Inactive',
   strategy: {
-    undercut_amount: 'Undercut by amount',
-    undercut_percent: 'Undercut by percent',
+    undercut_amount: 'Undercut by $',
+    undercut_percent: 'Undercut by %',
     match: 'Match',
     fixed: 'Fixed',
   },
@@ -45,7 +45,7 @@ export const pricing = {
     edit: 'Edit rule',
     preview: 'Preview',
     previewTitle: 'Price preview',
-    previewHint: 'What this rule would set now. Nothing is saved.',
+    previewHint: 'What this rule would set now',
     previewEmpty: {
       title: 'No listing to price',
       message: 'Open a listing that is on sale, and assign this rule to it.',

@@ -3,7 +3,7 @@ export const stock = {
   addListing: 'Add listing',
   count: { one: '1 listing', other: '%{count} listings' },
   countSoFar: '%{count}+ listings',
-  search: 'Search event, venue or section',
+  search: 'Search listings',
   empty: { title: 'No inventory yet', message: 'Add the tickets you hold to offer them on your marketplaces.' },
   noMatch: { title: 'No listings match', message: 'Try other words, or clear the filters.' },
   filters: {
@@ -28,7 +28,7 @@ export const stock = {
     deleted: 'Deleted',
   },
   offer: { pending: 'Pending', live: 'Live', delisted: 'Delisted', error: 'Error' },
-  split: { any: 'Any quantity', pairs: 'Pairs', all: 'All together' },
+  split: { any: 'Any', pairs: 'Pairs', all: 'All together' },
   ticketType: { mobile: 'Mobile transfer', barcode: 'E-ticket barcode', physical: 'Physical' },
   place: {
     section: 'Section %{section}',
