@@ -7,6 +7,7 @@ import { notificationsFeature } from './notifications';
 import { payoutsFeature } from './payouts';
 import type { Feature } from './platform/feature';
 import { platformFeature } from './platform/platform-feature';
+import { sampleFeature } from './sample';
 
 export const features: readonly Feature[] = [
   platformFeature,
@@ -17,4 +18,5 @@ export const features: readonly Feature[] = [
   payoutsFeature,
   analyticsFeature,
   changesFeature,
+  sampleFeature(() => features),
 ];

@@ -4,7 +4,7 @@ import { addBarcode, replaceBarcode } from './add-barcode';
 import { findBarcode, listBarcodes, revealBarcode } from './read-barcodes';
 import { removeBarcode } from './remove-barcode';
 
-export { addBarcode };
+export { addBarcode, listBarcodes };
 
 export const barcodesFeature: Feature = {
   handlers: {
