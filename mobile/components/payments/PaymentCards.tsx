@@ -7,14 +7,14 @@ import { formatDay } from '@/utils/days';
 import { PAYOUT_TONES, PayoutPill, PayoutTotals } from './PayoutTotals';
 
 export function PayoutCard({ payout }: { payout: Payout }): ReactElement {
-  const { id, marketplace, simulated, receivedAt, orderIds, state, note } = payout;
+  const { id, marketplace, simulated, receivedAt, state, note } = payout;
   return (
     <Card onPress={() => router.push(`/payout/${id}`)}>
       <CardHeading
         icon="wallet-outline"
         tone={PAYOUT_TONES[state]}
         title={marketplaceLabel(marketplace, simulated)}
-        subtitle={`${formatDay(receivedAt)} · ${t('payments.orderCount', { count: orderIds.length })}`}
+        subtitle={formatDay(receivedAt)}
         trailing={<PayoutPill state={state} />}
       />
       <PayoutTotals {...payout} />

@@ -25,7 +25,13 @@ export function RuleScreen({ rule }: { rule: PricingRule }): ReactElement {
       footer={
         <>
           <FailureNotice error={run.error} />
-          {run.data && <Notice tone="brand" message={t('pricing.detail.ran', run.data)} />}
+          {!!run.data?.notice && <Notice tone="warning" message={run.data.notice} />}
+          {run.data && (
+            <Notice
+              tone="brand"
+              message={t('pricing.detail.ran', { changed: run.data.changed, checked: run.data.checked })}
+            />
+          )}
           <View className="flex-row gap-3">
             <Button
               variant="soft"

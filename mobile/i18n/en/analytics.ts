@@ -1,5 +1,5 @@
 export const analytics = {
-  range: { week: '7 days', month: '30 days', quarter: '90 days', year: 'This year', custom: 'Custom' },
+  range: { week: '7 days', month: '30 days', quarter: '90 days', year: 'YTD', custom: 'Custom' },
   dates: 'Dates',
   from: 'From',
   to: 'To',

@@ -10,7 +10,6 @@ export const payments = {
   expected: 'Expected',
   received: 'Received',
   difference: 'Difference',
-  orderCount: { one: '1 order', other: '%{count} orders' },
   orderLine: { one: '%{order} · 1 ticket', other: '%{order} · %{count} tickets' },
   detail: {
     kind: 'Payout',
