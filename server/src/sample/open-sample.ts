@@ -6,7 +6,7 @@ import { hashToken } from '../platform/http/authenticate';
 import type { Handlers } from '../platform/http/handlers';
 import { SAMPLE_MARKETPLACES } from './catalogue';
 import { player } from './play';
-import { stockUp } from './stock-up';
+import { SAMPLE_RULE, stockUp } from './stock-up';
 import { trade } from './trade';
 
 export async function openSample(context: Context, handlers: Partial<Handlers>): Promise<Session> {
@@ -26,7 +26,8 @@ export async function openSample(context: Context, handlers: Partial<Handlers>):
   try {
     for (const id of SAMPLE_MARKETPLACES)
       await play(context.now(), 'connectMarketplace', { params: { id }, body: { simulated: true } });
-    await trade(context, play, await context.transact((unit) => stockUp(unit, owner)));
+    const rule = await play(context.now(), 'createRule', { body: SAMPLE_RULE });
+    await trade(context, play, await context.transact((unit) => stockUp(unit, owner, rule.id)));
     return session;
   } catch (error) {
     await context.transact((unit) => eraseAccount(unit, accountId));

@@ -5,7 +5,6 @@ import { addBarcode } from '../barcodes';
 import { createEvent, createListing, editListing } from '../inventory';
 import type { Unit } from '../platform/context';
 import type { Actor } from '../platform/http/handlers';
-import { createRule } from '../pricing';
 import { EVENTS, type ListingKey, LISTINGS, SAMPLE_MARKETPLACES, type SampleListing } from './catalogue';
 
 export type Stock = Record<ListingKey, ListingDetail>;
@@ -13,21 +12,22 @@ export type Stock = Record<ListingKey, ListingDetail>;
 const LISTED_DAYS_AGO = 60;
 const FLOOR_OVER_COST = 1.15;
 
+export const SAMPLE_RULE = {
+  name: 'A dollar under the section',
+  strategy: 'undercut_amount',
+  step: dollars(1),
+  zone: 'section',
+  intervalMin: 60,
+  active: true,
+} as const;
+
 export function dollars(amount: number): Cents {
   return centsOf(amount.toFixed(2));
 }
 
-/** Adds the catalogue's events and listings, with their barcodes, price history and rule. */
-export async function stockUp(unit: Unit, owner: Actor): Promise<Stock> {
+/** Adds the catalogue's events and listings, with their barcodes and price history. */
+export async function stockUp(unit: Unit, owner: Actor, ruleId: string): Promise<Stock> {
   const then = { ...unit, now: subDays(unit.now, LISTED_DAYS_AGO) };
-  const rule = await createRule(unit, owner.accountId, {
-    name: 'A dollar under the section',
-    strategy: 'undercut_amount',
-    step: dollars(1),
-    zone: 'section',
-    intervalMin: 60,
-    active: true,
-  });
   const stock: Partial<Stock> = {};
   for (const [eventKey, { inDays, time, ...event }] of Object.entries(EVENTS)) {
     const startsAt = atVenue(addDays(unit.now, inDays), time, event.venueTimeZone);
@@ -37,7 +37,7 @@ export async function stockUp(unit: Unit, owner: Actor): Promise<Stock> {
       const listing = await createListing(then, owner, {
         ...termsOf(sample),
         eventId,
-        pricingRuleId: sample.rivalPrice ? rule.id : null,
+        pricingRuleId: sample.rivalPrice ? ruleId : null,
       });
       if (sample.ticketType === 'barcode') await addCodes(then, listing);
       stock[key] = await replayEdits(unit, owner, listing, sample);
