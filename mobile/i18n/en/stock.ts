@@ -9,7 +9,6 @@ export const stock = {
   filters: {
     open: 'Filters',
     all: 'All',
-    event: 'Event',
     from: 'Events from',
     to: 'Events until',
     since: 'From %{day}',

@@ -1,1 +1,1 @@
-export { PaymentsScreen as default } from '@/components/payments/PaymentsScreen';
+export { PayoutListScreen as default } from '@/components/payments/PayoutListScreen';

@@ -5,7 +5,7 @@ import { usePages, useRead } from '@/hooks/useRead';
 import { t } from '@/i18n';
 import { PayoutCard, UnpaidOrderCard } from './PaymentCards';
 
-export function PaymentsScreen(): ReactElement {
+export function PayoutListScreen(): ReactElement {
   const [view, setView] = useState<Marketplace | 'all' | 'unpaid'>('all');
   const cards = useRead('listMarketplaces', {}).data?.items ?? [];
   const payouts = usePages('listPayouts', { query: {} }).data ?? [];
