@@ -4,8 +4,14 @@ import type { ConnectionRow } from '../platform/database/schema/connections';
 import type { MarketplaceAdapter } from './adapter';
 import { MarketplaceFailure } from './failure';
 import type { Credentials, LiveMarketplace } from './live-marketplace';
+import { ticketEvolution } from './ticket-evolution';
+import { viagogoMarketplace } from './viagogo';
 
-const LIVE: Partial<Record<Marketplace, LiveMarketplace>> = {};
+const LIVE: Partial<Record<Marketplace, LiveMarketplace>> = {
+  stubhub: viagogoMarketplace('stubhub'),
+  viagogo: viagogoMarketplace('viagogo'),
+  ticketevolution: ticketEvolution,
+};
 
 /** Made anew for each round of work. `signal` aborts its calls. */
 export function liveAdapter(context: Context, connection: ConnectionRow, signal?: AbortSignal): MarketplaceAdapter {

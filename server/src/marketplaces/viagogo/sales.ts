@@ -1,0 +1,93 @@
+import { cents, TICKET_TYPES } from '@ticket-inventory/core';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { z } from 'zod';
+import type { OrderReport, Polled } from '../adapter';
+import { jsonOf, nullIfRefused, type RemoteApi } from '../remote/api';
+import { lenient, remoteId } from '../remote/fields';
+import { type Link, warnOfUnreadableSale, warnSeller } from '../remote/link';
+import { pollWindow } from '../remote/poll-window';
+import { namedSeats, seatNumbers } from '../remote/seat-numbers';
+import { halPage } from './hal';
+import { type Sale, saleShape, statusOf, ticketHolder } from './sale';
+import { currentShipment } from './shipments';
+
+/** We publish under our listing's UUID, so a sale without one was listed elsewhere. */
+const ourSale = z.object({ id: lenient(remoteId), external_listing_id: z.uuid() });
+
+type Holder = z.infer<typeof ticketHolder>;
+
+export function pollOrders(link: Link, cursor: string | null): Promise<Polled<OrderReport>> {
+  const { api, context } = link;
+  return pollWindow(cursor, {
+    now: context.now(),
+    overlapMs: 2 * millisecondsInMinute,
+    async readPage(since, page) {
+      const firstPage = { query: { updated_since: since.toISOString().replace(/\.\d+/, '') } };
+      const reply = await api.call('GET', page ?? '/sales/recentupdates', page ? {} : firstPage);
+      const { items, nextPage } = api.parse(halPage, reply);
+      const reports: OrderReport[] = [];
+      for (const item of items) reports.push(...(await reportsOf(link, item)));
+      return { reports, nextPage, at: reply.at };
+    },
+  });
+}
+
+async function reportsOf(link: Link, item: unknown): Promise<OrderReport[]> {
+  const { data: ours } = ourSale.safeParse(item);
+  if (!ours) return [];
+  const { data: sale } = saleShape.safeParse(item);
+  if (!sale) {
+    await warnOfUnreadableSale(link, ours.id);
+    return [];
+  }
+  // The seats are sold whatever the currency, so the order is taken and only its amount is left out.
+  if (sale.proceeds === null) {
+    await warnSeller(link, `Sale ${sale.id} has no payout in US dollars, so its order shows $0.00.`);
+  }
+  const status = statusOf(sale);
+  return [
+    {
+      externalOrderId: sale.id,
+      listing: { listingId: ours.external_listing_id.toLowerCase() },
+      status,
+      quantity: sale.number_of_tickets,
+      seats: seatsOf(sale),
+      payoutExpected: sale.proceeds ?? cents(0),
+      ...(await buyerOf(link.api, sale)),
+      deadlineAt: (status === 'open' ? sale.confirm_by : null) ?? sale.ship_by,
+      soldAt: sale.created_at ?? undefined,
+      finishOnSite: sale.stage === 'byHand' ? TICKET_TYPES : [],
+      marketplaceLabel: sale.posted,
+      lateRefusal:
+        sale.codesRefused && status === 'accepted' ? `${link.api.name} could not validate the barcodes.` : undefined,
+    },
+  ];
+}
+
+/** The seats on a sale's barcodes are the ones that it allocated, so they come before its seating. */
+function seatsOf({ barcodes, seating, number_of_tickets: quantity }: Sale): number[] {
+  const allocated = barcodes.map(({ seat }) => seat);
+  const [from, to] = [Number(seating?.seat_from ?? NaN), Number(seating?.seat_to ?? seating?.seat_from)];
+  const block = to - from + 1 === quantity ? seatNumbers([from, to]) : [];
+  return [allocated, block].map((seats) => namedSeats(seats, quantity)).find((seats) => seats.length > 0) ?? [];
+}
+
+async function buyerOf(
+  api: RemoteApi,
+  sale: Sale,
+): Promise<Pick<OrderReport, 'buyerDeliveryName' | 'buyerTransferEmail' | 'shipAddress'>> {
+  // A sale whose buyer is withheld must still hold its seats.
+  const holder = sale._embedded?.ticketholders[0] ?? (await readHolder(api, sale).catch(nullIfRefused));
+  const shipment = sale.posted ? await currentShipment(api, sale.id).catch(nullIfRefused) : null;
+  return {
+    buyerDeliveryName: holder?.full_name ?? shipment?.delivery_address?.name ?? `${api.name} buyer`,
+    buyerTransferEmail: holder?.email_address ?? null,
+    shipAddress: shipment?.delivery_address?.line ?? null,
+  };
+}
+
+/** The OpenAPI calls this a list and describes a single holder, so either is read. */
+async function readHolder(api: RemoteApi, { id }: Sale): Promise<Holder | undefined> {
+  const answer = jsonOf(await api.call('GET', `/sales/${id}/ticketholders`));
+  return ticketHolder.safeParse(halPage.safeParse(answer).data?.items[0] ?? answer).data;
+}
