@@ -1,4 +1,4 @@
-// Makes the pictures in docs/images/ from a sample account: npx tsx e2e/fulfilling/screenshots.ts
+// Makes the pictures in docs/images/ from a sample account: npm run docs:images
 import { join } from 'node:path';
 import type { Order, TicketType } from '@ticket-inventory/core';
 import type { Page } from 'playwright-core';

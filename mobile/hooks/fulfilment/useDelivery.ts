@@ -4,16 +4,16 @@ import { useOrderAction, type ActionProgress } from '@/hooks/orders/useOrderActi
 import type { WriteInput } from '@/hooks/useWrite';
 import { haptics } from '@/services/haptics';
 
-type DeliveryCall = 'fulfilOrder' | 'createAirbill';
+type FulfillingWrite = 'fulfilOrder' | 'createAirbill';
 
-interface Delivery<Name extends DeliveryCall> extends ActionProgress {
+interface Delivery<Name extends FulfillingWrite> extends ActionProgress {
   /** The button has been pressed, so what is wrong with the input may now be shown. */
   tried: boolean;
   /** Takes null while the input has a problem. */
   submit: (input: WriteInput<Name> | null) => Promise<OrderDetail | null>;
 }
 
-export function useDelivery<Name extends DeliveryCall>(name: Name, orderId: string): Delivery<Name> {
+export function useDelivery<Name extends FulfillingWrite>(name: Name, orderId: string): Delivery<Name> {
   const { run, ...progress } = useOrderAction(name, orderId);
   const [tried, setTried] = useState(false);
   const submit: Delivery<Name>['submit'] = async (input) => {
