@@ -60,9 +60,9 @@ it('keeps a listing and its new event, made offline, through a restart', async (
 });
 
 it.each([
-  { choice: 'Keep mine', price: '110.00' },
-  { choice: 'Keep server’s', price: '95.00' },
-])('shows both copies after a conflict, and "$choice" leaves $price', async ({ choice, price }) => {
+  ['Keep mine', '110.00'],
+  ['Keep server’s', '95.00'],
+])('shows both copies after a conflict, and "%s" leaves %s', async (choice, price) => {
   const { seller, page, id, version } = await openOffline();
   await editListing(page, { 'List price': '110' });
   await seller.call('editListing', { params: { id }, body: { version, price: '95.00', notes: 'Aisle seats' } });

@@ -4,16 +4,10 @@ import { button, field, fillIn, shown } from './steps';
 
 const app = setUpApp();
 
-it.each(
-  [
-    {
-      name: 'acceptance check 5: undercutting 90.00 by 1.00 sets 89.00 and logs it',
-      comparable: '90.00',
-      price: '89.00',
-    },
-    { name: 'acceptance check 6: undercutting 70.00 stops at the floor of 80.00', comparable: '70.00', price: '80.00' },
-  ].map((check) => [check.name, check] as const),
-)('%s', async (_, { comparable, price }) => {
+it.each([
+  ['acceptance check 5: undercutting 90.00 by 1.00 sets 89.00 and logs it', '90.00', '89.00'],
+  ['acceptance check 6: undercutting 70.00 stops at the floor of 80.00', '70.00', '80.00'],
+])('%s', async (_, comparable, price) => {
   const seller = await (await app.signUp()).connect('stubhub');
   const { id, eventId, section } = await seller.addLiveListing();
   await seller.call('simulateComparable', {
