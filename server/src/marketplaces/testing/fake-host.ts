@@ -36,7 +36,7 @@ export class FakeHost {
       const { method, url, body } = request;
       const answer: unknown = typeof payload === 'string' ? JSON.parse(payload) : payload;
       this.heard.push({ method, url, body, status: reply.statusCode, answer });
-      reply.header('date', this.now().toUTCString());
+      reply.raw.setHeader('date', this.now().toUTCString());
       if (doomed.has(request)) request.raw.socket.destroy();
       done(null, payload);
     });

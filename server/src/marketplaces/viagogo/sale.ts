@@ -51,7 +51,8 @@ export const saleShape = z
   .transform((sale) => {
     // Under review, awaiting confirmation, an issue and any unknown text all hold the seats and wait for the seller.
     const stage = STAGES.get(bareName(sale.status ?? '')) ?? 'open';
-    const failed = sale.barcodes.some(({ status }) => status === 'FailedValidation');
+    // Once a sale is on its way, a failed barcode on it is one that has been replaced.
+    const failed = stage === 'due' && sale.barcodes.some(({ status }) => status === 'FailedValidation');
     const method = sale._embedded?.delivery_method?.type;
     const posted = stage === 'labelReady' || method === 1 || method === 'Post';
     return { ...sale, stage, posted, codesRefused: stage === 'codesRefused' || failed };

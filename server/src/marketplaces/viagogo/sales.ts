@@ -2,19 +2,16 @@ import { cents, TICKET_TYPES } from '@ticket-inventory/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import type { OrderReport, Polled } from '../adapter';
-import { jsonOf, nullIfRefused, type RemoteApi } from '../remote/api';
 import { lenient, remoteId } from '../remote/fields';
 import { type Link, warnOfUnreadableSale, warnSeller } from '../remote/link';
 import { pollWindow } from '../remote/poll-window';
 import { namedSeats, seatNumbers } from '../remote/seat-numbers';
+import { buyerOf } from './buyer';
 import { halPage } from './hal';
-import { type Sale, saleShape, statusOf, ticketHolder } from './sale';
-import { currentShipment } from './shipments';
+import { type Sale, saleShape, statusOf } from './sale';
 
 /** We publish under our listing's UUID, so a sale without one was listed elsewhere. */
 const ourSale = z.object({ id: lenient(remoteId), external_listing_id: z.uuid() });
-
-type Holder = z.infer<typeof ticketHolder>;
 
 export function pollOrders(link: Link, cursor: string | null): Promise<Polled<OrderReport>> {
   const { api, context } = link;
@@ -53,7 +50,7 @@ async function reportsOf(link: Link, item: unknown): Promise<OrderReport[]> {
       quantity: sale.number_of_tickets,
       seats: seatsOf(sale),
       payoutExpected: sale.proceeds ?? cents(0),
-      ...(await buyerOf(link.api, sale)),
+      ...(await buyerOf(link, sale)),
       deadlineAt: (status === 'open' ? sale.confirm_by : null) ?? sale.ship_by,
       soldAt: sale.created_at ?? undefined,
       finishOnSite: sale.stage === 'byHand' ? TICKET_TYPES : [],
@@ -70,24 +67,4 @@ function seatsOf({ barcodes, seating, number_of_tickets: quantity }: Sale): numb
   const [from, to] = [Number(seating?.seat_from ?? NaN), Number(seating?.seat_to ?? seating?.seat_from)];
   const block = to - from + 1 === quantity ? seatNumbers([from, to]) : [];
   return [allocated, block].map((seats) => namedSeats(seats, quantity)).find((seats) => seats.length > 0) ?? [];
-}
-
-async function buyerOf(
-  api: RemoteApi,
-  sale: Sale,
-): Promise<Pick<OrderReport, 'buyerDeliveryName' | 'buyerTransferEmail' | 'shipAddress'>> {
-  // A sale whose buyer is withheld must still hold its seats.
-  const holder = sale._embedded?.ticketholders[0] ?? (await readHolder(api, sale).catch(nullIfRefused));
-  const shipment = sale.posted ? await currentShipment(api, sale.id).catch(nullIfRefused) : null;
-  return {
-    buyerDeliveryName: holder?.full_name ?? shipment?.delivery_address?.name ?? `${api.name} buyer`,
-    buyerTransferEmail: holder?.email_address ?? null,
-    shipAddress: shipment?.delivery_address?.line ?? null,
-  };
-}
-
-/** The OpenAPI calls this a list and describes a single holder, so either is read. */
-async function readHolder(api: RemoteApi, { id }: Sale): Promise<Holder | undefined> {
-  const answer = jsonOf(await api.call('GET', `/sales/${id}/ticketholders`));
-  return ticketHolder.safeParse(halPage.safeParse(answer).data?.items[0] ?? answer).data;
 }

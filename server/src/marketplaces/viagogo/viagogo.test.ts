@@ -75,3 +75,13 @@ it('passes on a refusal’s words without the secret that they quote', async () 
   const delivering = adapter.deliver(orderFor('1'), { method: 'barcode', barcodes: [{ seat: 1, code: 'SECRET1' }] });
   await expect(delivering).rejects.toMatchObject({ kind: 'refused', message: 'viagogo refused: … is not valid.' });
 });
+
+it('reports a sale whose buyer cannot be read', async () => {
+  const { adapter } = await bareAdapter(rig, 'viagogo');
+  await adapter.publish(anOffer());
+  fake.sell(1);
+  fake.sell(1);
+  fake.host.spoilNext(/ticketholders/, { status: 500 });
+  const { reports } = await wholePoll(adapter.pollOrders);
+  expect(reports.map(({ buyerTransferEmail }) => buyerTransferEmail)).toEqual([null, 'buyer@example.com']);
+});
