@@ -11,4 +11,5 @@ export const currentToast = createStore<ToastMessage | null>(null);
 export const toast = {
   success: (text: string): void => currentToast.set({ text, kind: 'success' }),
   error: (text: string): void => currentToast.set({ text, kind: 'error' }),
+  failure: ({ message }: Error): void => currentToast.set({ text: message, kind: 'error' }),
 };

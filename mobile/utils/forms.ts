@@ -1,5 +1,7 @@
 import type { ControllerFieldState, FieldValues, Path, RefCallBack, UseFormReturn } from 'react-hook-form';
 
+type Refusal = Error & { fields?: Record<string, string> };
+
 interface Controlled<Value> {
   field: { value: Value; onChange: (value: Value) => void; ref: RefCallBack };
   fieldState: ControllerFieldState;
@@ -16,9 +18,16 @@ export function bindField<Value>({
 /** Puts each of the server's refusals under its field. One that names no field of the form becomes `errors.root`. */
 export function showRefusal<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
-  failure: Error & { fields?: Record<string, string> },
+  failure: Refusal,
 ): void {
-  const onFields = Object.entries(failure.fields ?? {}).filter(([name]) => name in form.getValues());
+  const onFields = Object.entries(failure.fields ?? {}).filter(
+    ([name]) => form.getValues(name as Path<Values>) !== undefined,
+  );
   for (const [name, message] of onFields) form.setError(name as Path<Values>, { message }, { shouldFocus: true });
   if (onFields.length === 0) form.setError('root', { message: failure.message });
+}
+
+/** The failure, unless it is about one of these fields and so already shown under it. */
+export function besidesFields(failure: Refusal | null, ...names: string[]): Error | null {
+  return names.some((name) => failure?.fields?.[name]) ? null : failure;
 }

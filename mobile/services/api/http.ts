@@ -1,9 +1,10 @@
 import { callPath, endpointFor, SERVER_TIME_HEADER, type CallName, type Endpoint } from '@ticket-inventory/core';
 import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { randomUUID } from 'expo-crypto';
+import { t } from '@/i18n';
 import { noteServerTime } from '../clock';
 import { serverAddress } from '../serverAddress';
-import { currentSession, online } from '../state';
+import { currentSession, farewell, online } from '../state';
 import { noAnswer, refusal, tooLarge } from './failure';
 import type { CallOptions, UploadFile } from './types';
 
@@ -42,7 +43,10 @@ export async function send(name: CallName, input: CallParts, options: CallOption
 
   if (response.status < 300) return response;
   const sessionEnded = response.status === 401 && endpoint.access !== 'public';
-  if (sessionEnded && currentSession.get()?.token === token) currentSession.set(null);
+  if (sessionEnded && currentSession.get()?.token === token) {
+    farewell.set(t('auth.sessionEnded'));
+    currentSession.set(null);
+  }
   throw refusal(response.status, endpoint.download ? decodeJson(response.data as ArrayBuffer) : response.data);
 }
 

@@ -46,6 +46,7 @@ export function absorbWrite(name: CallName, answer: unknown): void {
   const endpoint = endpointFor(name);
   const read = RECORD_READS.find((candidate) => endpointFor(candidate).answer === endpoint.answer);
   if (read) queryClient.setQueryData([read, { params: { id: (answer as { id: string }).id } }], answer);
+  if (name === 'editProfile') queryClient.setQueryData(['readProfile', {}], answer);
   void refreshTopics(endpoint.changes ?? []);
 }
 

@@ -1,0 +1,62 @@
+export const account = {
+  title: 'Account',
+  roles: { owner: 'Owner', assistant: 'Assistant' },
+  sample: {
+    label: 'Sample account',
+    message: 'Everything here is made up, and is deleted after 7 days. Sign out to create an account of your own.',
+  },
+  you: { title: 'You', name: 'Name', nameHint: 'Your team sees it on the orders you handle.', rename: 'Change name' },
+  members: {
+    title: 'Members',
+    remove: 'Remove %{name}',
+    removeTitle: 'Remove %{name}?',
+    removeMessage: 'They are signed out at once and lose access to this account.',
+    removed: '%{name} was removed',
+  },
+  invites: {
+    title: 'Invite codes',
+    create: 'Invite an assistant',
+    createHint: 'They can fulfil orders, but not change marketplaces, pricing rules or payouts.',
+    unused: 'Unused code',
+    expires: 'Expires %{when}',
+    withdraw: 'Withdraw',
+    withdrawOne: 'Withdraw the code that expires %{when}',
+    code: 'Invite code',
+    message:
+      'Your assistant enters this when creating their account. It works once, for 7 days, and is shown only now.',
+    copy: 'Copy code',
+    copied: 'Copied',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Cached lists and drafts are erased from this device.',
+    sampleMessage: 'A sample account has no password, so you cannot come back to this one.',
+    unsent: {
+      one: '1 change has not been sent. Signing out discards it.',
+      other: '%{count} changes have not been sent. Signing out discards them.',
+    },
+  },
+  deletion: {
+    action: 'Delete account',
+    hint: 'Delists everything and erases all records',
+    title: 'Delete this account?',
+    message:
+      'Your listings are taken off every marketplace. Then all inventory, orders, payouts, members and marketplace credentials are erased for good. Open orders must still be delivered on the marketplace’s own site.',
+    word: 'DELETE',
+    label: 'Type DELETE to confirm',
+    confirm: 'Delete for good',
+    done: 'Your account was deleted.',
+    doneButListed: 'Your account was deleted, but listings may still be on sale on %{names}. Remove them there.',
+  },
+  more: {
+    selling: 'Selling',
+    settings: 'Settings',
+    connected: { one: '1 of 9 connected', other: '%{count} of 9 connected' },
+    pricing: 'Pricing rules',
+    pricingHint: 'Reprice listings automatically',
+    notificationsHint: 'Push and SMS alerts',
+    ownerHint: 'Members, invite codes and sign out',
+    assistantHint: 'Your name and sign out',
+  },
+};

@@ -1,0 +1,22 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { render } from '@testing-library/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { OfflineFrame } from '@/components/shell/OfflineFrame';
+import { SignedIn } from '@/contexts/SignedIn';
+import { useCurrentSession } from '@/hooks/useCurrentSession';
+import { queryClient } from '@/services/queries/client';
+
+/** Draws part of a screen for whoever `signUp` signed in. Query it through the testing library's `screen`. */
+export function renderScreen(element: ReactElement): void {
+  render(element, { wrapper: Surroundings });
+}
+
+function Surroundings({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <QueryClientProvider client={queryClient}>
+      <SignedIn value={useCurrentSession()}>
+        <OfflineFrame>{children}</OfflineFrame>
+      </SignedIn>
+    </QueryClientProvider>
+  );
+}
