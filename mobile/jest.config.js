@@ -12,5 +12,9 @@ module.exports = {
   globalTeardown: '<rootDir>/testing/stop-server.js',
   testTimeout: 90_000,
   maxWorkers: 2,
-  projects: ['ios', 'android'].map((platform) => ({ ...shared, preset: `jest-expo/${platform}` })),
+  projects: ['ios', 'android'].map((platform) => ({
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+  })),
 };
