@@ -6,8 +6,8 @@ import * as ImagePicker from 'expo-image-picker';
 import { api, CallFailure } from '../api';
 import { queryClient } from '../queries/client';
 import { currentSession, online } from '../state';
-import { disk } from '../testing/memoryFiles';
-import { sampleOrder } from '../testing/sampleOrder';
+import { disk } from '@/testing/memoryFiles';
+import { sampleOrder } from '@/testing/sampleOrder';
 import { attachments, chooseAttachment, followAttachments, uploadAttachment } from './attachments';
 import { dropKeptFiles } from './device-files';
 
@@ -15,7 +15,7 @@ const mockResize = jest.fn();
 
 jest.mock(
   'expo-file-system',
-  () => jest.requireActual<typeof import('../testing/memoryFiles')>('../testing/memoryFiles').memoryFileSystem,
+  () => jest.requireActual<typeof import('@/testing/memoryFiles')>('@/testing/memoryFiles').memoryFileSystem,
 );
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({

@@ -1,6 +1,6 @@
 import type { Order } from '@ticket-inventory/core';
 import type { NotificationRequestInput } from 'expo-notifications';
-import { sampleOrder } from '../testing/sampleOrder';
+import { sampleOrder } from '@/testing/sampleOrder';
 import { setReminders } from './device-alerts';
 import { planReminders } from './plan';
 
