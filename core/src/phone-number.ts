@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { formatIncompletePhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 export const PHONE_NUMBER_HINT =
   'Enter a mobile number with its area code. Outside the US and Canada, start with + and the country code.';
@@ -7,4 +7,9 @@ export const PHONE_NUMBER_HINT =
 export function readPhoneNumber(typed: string): string | null {
   const parsed = parsePhoneNumberFromString(typed, 'US');
   return parsed?.isValid() && !parsed.ext ? parsed.number : null;
+}
+
+/** A stored number as people write it: "+1 212 555 0142". */
+export function spacePhoneNumber(number: string): string {
+  return formatIncompletePhoneNumber(number);
 }

@@ -48,3 +48,14 @@ it('acceptance check 12: an assistant sees no connect controls, and a direct cal
   });
   expect(refusal.status).toBe(403);
 });
+
+it('opens a labelled sample account on its orders, which cannot connect live', async () => {
+  const page = await app.open();
+  await page.getByRole('button', { name: 'Try with sample data' }).click();
+  await expect(page.getByRole('tab', { name: /^Orders/, selected: true })).toBeVisible();
+  await expect(page.getByText('You are trying sample data')).toBeVisible();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: /^Marketplaces/ }).click();
+  await expect(page.getByRole('group')).toHaveCount(9);
+  await expect(page.getByRole('button', { name: /^Connect/ })).toHaveCount(0);
+});

@@ -1,9 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { MARKETPLACE_NAMES, type CallInput } from '@ticket-inventory/core';
+import type { CallInput } from '@ticket-inventory/core';
 import { useProfile } from '@/contexts/SignedIn';
 import { t } from '@/i18n';
 import { api, type CallFailure } from '@/services/api';
 import { beginSession, leaveNothing, signOut } from '@/services/session';
+import { marketplaceNames } from '@/utils/listingText';
 
 type Action<Input = void> = UseMutationResult<void, CallFailure, Input>;
 
@@ -24,7 +25,7 @@ export function useAccountDeletion(): Action {
   return useMutation({
     mutationFn: async () => {
       const { notDelisted } = await api.call('deleteAccount', {});
-      const names = notDelisted.map((marketplace) => MARKETPLACE_NAMES[marketplace]).join(', ');
+      const names = marketplaceNames(notDelisted);
       await leaveNothing(
         member.userId,
         t(names ? 'account.deletion.doneButListed' : 'account.deletion.done', { names }),

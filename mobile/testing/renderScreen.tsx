@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { OfflineFrame } from '@/components/shell/OfflineFrame';
+import { BannerFrame } from '@/components/shell/BannerFrame';
 import { SignedIn } from '@/contexts/SignedIn';
 import { useCurrentSession } from '@/hooks/useCurrentSession';
 import { queryClient } from '@/services/queries/client';
@@ -15,7 +15,7 @@ function Surroundings({ children }: { children: ReactNode }): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       <SignedIn value={useCurrentSession()}>
-        <OfflineFrame>{children}</OfflineFrame>
+        <BannerFrame>{children}</BannerFrame>
       </SignedIn>
     </QueryClientProvider>
   );

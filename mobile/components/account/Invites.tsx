@@ -6,7 +6,7 @@ import { useRead } from '@/hooks/useRead';
 import { useWrite } from '@/hooks/useWrite';
 import { t } from '@/i18n';
 import { toast } from '@/services/toast';
-import { formatLocalTime } from '@/utils/localTime';
+import { formatMoment } from '@/utils/days';
 
 export function Invites(): ReactElement {
   const invites = useRead('listInvites', {}).data?.items ?? [];
@@ -60,7 +60,7 @@ function InviteCode({ code }: { code: string }): ReactElement {
 
 function UnusedInvite({ id, expiresAt }: { id: string; expiresAt: string }): ReactElement {
   const withdrawal = useWrite('revokeInvite');
-  const when = formatLocalTime(expiresAt);
+  const when = formatMoment(expiresAt);
   return (
     <Row
       title={t('account.invites.unused')}

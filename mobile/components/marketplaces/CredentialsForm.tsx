@@ -1,7 +1,8 @@
 import { CREDENTIAL_FIELDS, MARKETPLACE_NAMES, type MarketplaceCard } from '@ticket-inventory/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Button, FormScreen, goBack, Section, Sheet, Text, TextField } from '@/components/ui';
+import { useLeaveWhenSaved } from '@/hooks/useLeaveWhenSaved';
 import { useWrite } from '@/hooks/useWrite';
 import { t } from '@/i18n';
 import type { CallFailure } from '@/services/api';
@@ -14,15 +15,14 @@ export function CredentialsForm({ card: { marketplace } }: { card: MarketplaceCa
   const form = useForm({ defaultValues: { credentials: Object.fromEntries(fields.map((field) => [field, ''])) } });
   const { errors, isDirty } = form.formState;
   const connection = useWrite('connectMarketplace');
+  const { saved, leave } = useLeaveWhenSaved();
   const [question, setQuestion] = useState({ open: false, message: '' });
   const closeQuestion = (): void => setQuestion({ ...question, open: false });
 
-  useEffect(() => {
-    if (!connection.isSuccess) return;
+  const onSuccess = (): void => {
     toast.success(t('marketplaces.connected', { name }));
-    goBack();
-  }, [connection.isSuccess, name]);
-
+    leave(goBack);
+  };
   const onError = (failure: CallFailure): void => {
     if (failure.code === 'confirm_going_live') setQuestion({ open: true, message: failure.message });
     else showRefusal(form, failure);
@@ -30,14 +30,14 @@ export function CredentialsForm({ card: { marketplace } }: { card: MarketplaceCa
   const connect = (goLive: boolean): void => {
     closeQuestion();
     void form.handleSubmit((body) =>
-      connection.mutate({ params: { id: marketplace }, body: { ...body, goLive } }, { onError }),
+      connection.mutate({ params: { id: marketplace }, body: { ...body, goLive } }, { onSuccess, onError }),
     )();
   };
 
   return (
     <FormScreen
       title={t('marketplaces.connectTo', { name })}
-      unsaved={isDirty && !connection.isSuccess}
+      unsaved={isDirty && !saved}
       error={errors.root}
       footer={<Button label={t('marketplaces.connect')} busy={connection.isPending} onPress={() => connect(false)} />}
     >

@@ -1,7 +1,7 @@
 import type { ConnectionStatus, MarketplaceCard } from '@ticket-inventory/core';
 import { t } from '@/i18n';
 import type { Tone } from '@/theme/tones';
-import { formatLocalTime } from '@/utils/localTime';
+import { formatMoment } from '@/utils/days';
 
 export const STATUS_TONES: Record<ConnectionStatus, Tone> = {
   connected: 'brand',
@@ -10,5 +10,5 @@ export const STATUS_TONES: Record<ConnectionStatus, Tone> = {
 };
 
 export function lastSyncText({ lastSyncAt }: MarketplaceCard): string {
-  return lastSyncAt ? t('marketplaces.lastSync', { when: formatLocalTime(lastSyncAt) }) : t('marketplaces.neverSynced');
+  return lastSyncAt ? t('marketplaces.lastSync', { when: formatMoment(lastSyncAt) }) : t('marketplaces.neverSynced');
 }

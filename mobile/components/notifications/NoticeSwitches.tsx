@@ -21,7 +21,7 @@ export function NoticeSwitches(): ReactElement {
     <>
       {NOTICE_TYPES.filter((type) => isOwner || type !== 'payout_received').map((type) => (
         <Section key={type} icon={ICONS[type]} title={t(`notifications.types.${type}`)}>
-          <View className="-my-2 flex-row flex-wrap gap-x-8">
+          <View className="-mt-1 flex-row flex-wrap gap-3">
             <ChannelSwitch type={type} channel="push" />
             <ChannelSwitch type={type} channel="sms" />
           </View>
@@ -37,7 +37,7 @@ function ChannelSwitch({ type, channel }: { type: NoticeType; channel: 'push' | 
   const sending = edit.isPending ? edit.variables.body?.notifyPrefs?.[type]?.[channel] : undefined;
   const title = t(`notifications.${channel}`);
   return (
-    <View className="min-w-28 flex-1">
+    <View className="min-w-32 flex-1 rounded-xl bg-well px-3">
       <SwitchRow
         title={title}
         accessibilityLabel={t('notifications.switchLabel', { type: t(`notifications.types.${type}`), channel: title })}

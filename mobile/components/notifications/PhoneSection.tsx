@@ -1,4 +1,4 @@
-import { formatIncompletePhoneNumber } from 'libphonenumber-js/min';
+import { spacePhoneNumber } from '@ticket-inventory/core';
 import { useState, type ReactElement } from 'react';
 import { Button, Section, TextField } from '@/components/ui';
 import { useProfile } from '@/contexts/SignedIn';
@@ -29,7 +29,7 @@ export function PhoneSection(): ReactElement {
         icon="call-outline"
         inputMode="tel"
         autoComplete="tel"
-        value={typed ?? formatIncompletePhoneNumber(phone ?? '')}
+        value={typed ?? spacePhoneNumber(phone ?? '')}
         onChange={setTyped}
         onSubmitEditing={save}
         error={edit.error?.fields.phone ?? edit.error?.message}

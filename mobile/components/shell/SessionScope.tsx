@@ -5,7 +5,7 @@ import { OrderUpkeep } from '@/components/orders/OrderUpkeep';
 import { EditQueueProvider } from '@/contexts/QueuedEdits';
 import { SignedIn } from '@/contexts/SignedIn';
 import { useSessionServices } from '@/hooks/useSessionServices';
-import { OfflineFrame } from './OfflineFrame';
+import { BannerFrame } from './BannerFrame';
 
 export function SessionScope({ session, children }: { session: Session; children: ReactNode }): ReactElement {
   useSessionServices(session);
@@ -14,7 +14,7 @@ export function SessionScope({ session, children }: { session: Session; children
       <StatusBar style="light" />
       <OrderUpkeep />
       <EditQueueProvider>
-        <OfflineFrame>{children}</OfflineFrame>
+        <BannerFrame>{children}</BannerFrame>
       </EditQueueProvider>
     </SignedIn>
   );

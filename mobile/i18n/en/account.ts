@@ -3,6 +3,7 @@ export const account = {
   roles: { owner: 'Owner', assistant: 'Assistant' },
   sample: {
     label: 'Sample account',
+    banner: 'You are trying sample data',
     message: 'Everything here is made up, and is deleted after 7 days. Sign out to create an account of your own.',
   },
   you: { title: 'You', name: 'Name', nameHint: 'Your team sees it on the orders you handle.', rename: 'Change name' },
