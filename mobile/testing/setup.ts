@@ -26,3 +26,5 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// The real icon loads its font after rendering, outside any act().
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
