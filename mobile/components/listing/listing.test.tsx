@@ -10,7 +10,6 @@ import { setUpInMemoryApi, signUp } from '@/testing/inMemoryApi';
 import { renderScreen } from '@/testing/renderScreen';
 import { ListingScreen } from './ListingScreen';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-router', () => ({ router: { replace: jest.fn() }, useNavigation: jest.fn() }));
 jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: jest.fn() }));
 
