@@ -19,7 +19,7 @@ jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Error: 'error' },
 }));
 
-const session = { member: { id: 'member-1', userId: 'user-1', role: 'owner' } } as Session;
+const session = { member: { id: 'member-1', userId: 'user-1', role: 'owner' }, account: { sample: false } } as Session;
 const claim = { memberId: 'member-1', name: 'Owner', at: '2027-07-10T12:00:00Z' };
 const sent = { state: 'fulfilled', delivery: { status: 'sending', message: null } } as const;
 
