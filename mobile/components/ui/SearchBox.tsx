@@ -29,7 +29,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElem
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={1.4}
-        className="min-h-[46px] min-w-0 flex-1 font-medium text-[16px] text-ink web:outline-none web:placeholder:text-muted"
+        className="min-h-[46px] min-w-0 flex-1 font-medium text-[16px] text-ink web:outline-none web:placeholder-shown:text-ink"
       />
       {!!value && <IconButton icon="close-circle" label={t('common.clearSearch')} onPress={() => onChange('')} />}
     </View>

@@ -41,7 +41,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             setFocused(false);
             onBlur?.();
           }}
-          className={`min-w-0 flex-1 py-3 font-semibold text-[16px] text-ink web:outline-none web:placeholder:text-muted ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 py-3 font-semibold text-[16px] text-ink web:outline-none web:placeholder-shown:text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
           {...input}
         />
         {trailing && <View className="-mr-2 flex-row">{trailing}</View>}
