@@ -8,7 +8,7 @@ export const REJECT_REASONS = [
   'other',
 ] as const;
 export type OrderState = (typeof ORDER_STATES)[number];
-export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
+export type DeliveryProgress = (typeof DELIVERY_STATUSES)[number];
 export type RejectReason = (typeof REJECT_REASONS)[number];
 
 /** The states that count as a sale in analytics and payouts. */
@@ -51,6 +51,6 @@ export function orderAllows(order: OrderStanding, action: OrderAction): boolean 
 }
 
 /** The countdown and the alerts run until the marketplace has the tickets. */
-export function awaitsDelivery(state: OrderState, delivery: DeliveryStatus | null | undefined): boolean {
+export function awaitsDelivery(state: OrderState, delivery: DeliveryProgress | null | undefined): boolean {
   return state === 'new' || state === 'accepted' || (state === 'fulfilled' && delivery === 'sending');
 }

@@ -1,4 +1,4 @@
-import { orderAllows, type DeliveryStatus, type Order, type OrderState } from '@ticket-inventory/core';
+import { orderAllows, type DeliveryProgress, type Order, type OrderState } from '@ticket-inventory/core';
 import type { ReactElement } from 'react';
 import { Pill } from '@/components/ui';
 import { useProfile } from '@/contexts/SignedIn';
@@ -14,7 +14,7 @@ const STATE_TONES: Record<OrderState, Tone> = {
   cancelled: 'danger',
 };
 
-const DELIVERY_TONES: Record<DeliveryStatus, Tone> = {
+const DELIVERY_TONES: Record<DeliveryProgress, Tone> = {
   sending: 'info',
   confirmed: 'brand',
   refused: 'danger',

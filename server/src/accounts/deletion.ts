@@ -1,14 +1,16 @@
 import { eq } from 'drizzle-orm';
+import { withdrawAccount } from '../connections';
 import { dropNotices } from '../notifications';
 import type { Unit } from '../platform/context';
 import { accounts, members } from '../platform/database/schema';
 import type { Handler } from '../platform/http/handlers';
 import { clearWrongSignIns } from './wrong-sign-ins';
 
-export const deleteAccount: Handler<'deleteAccount'> = async ({ actor: { accountId }, commit }) => {
+export const deleteAccount: Handler<'deleteAccount'> = async ({ context, actor: { accountId }, commit }) => {
+  const notDelisted = await withdrawAccount(context, accountId);
   return commit(async (unit) => {
     await eraseAccount(unit, accountId);
-    return { notDelisted: [] };
+    return { notDelisted };
   });
 };
 

@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { dropClaims } from '../orders';
 import { members } from '../platform/database/schema';
 import type { Handler } from '../platform/http/handlers';
 import { wholeList } from '../platform/http/paging';
@@ -22,6 +23,7 @@ export const removeMember: Handler<'removeMember'> = ({ actor: { accountId }, pa
     if (found(member, 'member').role === 'owner') {
       throw conflict('conflict', 'The owner cannot be removed. To leave, delete the account.');
     }
+    await dropClaims(unit, accountId, params.id);
     await unit.tx.delete(members).where(theirs);
     return {};
   });

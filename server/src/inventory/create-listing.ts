@@ -16,6 +16,8 @@ export async function createListing(
 ): Promise<ListingDetail> {
   const { tx, now } = unit;
   const { accountId } = editor;
+  // A marketplace that is being connected now must either see this listing or be seen by it.
+  await tx.run('select from accounts where id = $1 for key share', [accountId]);
   if (input.pricingRuleId) await checkRuleChoice(tx, editor, input.pricingRuleId);
   const event = await ownEvent(tx, accountId, input.eventId);
   const [listing] = await tx

@@ -1,3 +1,5 @@
+import { addMilliseconds, addMinutes } from 'date-fns';
+
 /**
  * `refused`: the marketplace answered no, so the call had no effect.
  * `outage`: no usable answer came, so it may or may not have had one.
@@ -15,4 +17,17 @@ export class MarketplaceFailure extends Error {
   ) {
     super(message);
   }
+}
+
+const BACKOFF_MINUTES = [1, 5, 15];
+
+/** When to try again, or null once the retries are used up. Being asked to slow down does not use one. */
+export function nextTry(
+  { retryAfterMs }: MarketplaceFailure,
+  attempts: number,
+  now: Date,
+): { attempts: number; dueAt: Date | null } {
+  if (retryAfterMs > 0) return { attempts: Math.max(attempts, 1), dueAt: addMilliseconds(now, retryAfterMs) };
+  const minutes = BACKOFF_MINUTES[attempts];
+  return { attempts: attempts + 1, dueAt: minutes === undefined ? null : addMinutes(now, minutes) };
 }

@@ -1,2 +1,5 @@
 export type * from './adapter';
-export { MarketplaceFailure } from './failure';
+export { adapterFor, orderRef } from './adapter-for';
+export { MarketplaceFailure, nextTry } from './failure';
+export { checkCredentials } from './live';
+export * as simulated from './simulated/state';

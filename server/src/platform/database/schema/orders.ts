@@ -1,6 +1,6 @@
 import type {
   Airbill,
-  DeliveryStatus,
+  DeliveryProgress,
   EventSummary,
   HistoryEntry,
   Marketplace,
@@ -35,6 +35,8 @@ export interface DeliveryInput {
 export interface StoredHistoryEntry extends Omit<HistoryEntry, 'detail'> {
   detail?: string;
   sealedDetail?: string;
+  /** The revision that this change made. */
+  revision?: number;
 }
 
 export const orders = pgTable(
@@ -93,7 +95,7 @@ export const orders = pgTable(
     deliveryInput: jsonb().$type<DeliveryInput>().notNull(),
     /** The keyed hash of the transfer reference or tracking number, to find one used twice. */
     referenceHash: text(),
-    deliveryStatus: text().$type<DeliveryStatus>(),
+    deliveryStatus: text().$type<DeliveryProgress>(),
     deliveryMessage: text(),
     /** A delivery went out and its answer was never stored, so it is read back before another is sent. */
     deliveryUnanswered: boolean().notNull(),

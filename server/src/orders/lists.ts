@@ -1,0 +1,95 @@
+import { DUE_SOON_HOURS, id, instant, type Order, type Page, type Parsed } from '@ticket-inventory/core';
+import { addHours } from 'date-fns';
+import { and, asc, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database/database';
+import { prepared } from '../platform/database/prepared';
+import { type OrderRow, orders, orderSearch } from '../platform/database/schema';
+import { containing, readCursor, toPage } from '../platform/http/paging';
+import { orderView } from './views';
+
+type Query = Parsed<'listOrders', 'query'>;
+
+interface Entry {
+  view: Order;
+  queueAt: string | undefined;
+}
+
+// PostgreSQL changes a row's xmin at every write, so a view kept under it cannot go stale.
+const rowVersion = sql<string>`${orders.id} || ':' || ${orders}.xmin`;
+const versionsIn = (db: Db) => db.select({ version: rowVersion }).from(orders).$dynamic();
+const rowsIn = (db: Db) => db.select({ version: rowVersion, order: orders }).from(orders).$dynamic();
+const entries = new LRUCache<string, Entry>({ max: 5000 });
+const statements = new Map<string, (db: Db, values: Record<string, unknown>) => Promise<{ version: string }[]>>();
+const CURSOR = z.tuple([instant.refine((at) => at >= '0001'), id]);
+const value = sql.placeholder;
+
+/** Members refetch the same pages all day, so whole rows are read only for a page on which something changed. */
+export async function listOrders({ db, now }: Context, accountId: string, query: Query): Promise<Page<Order>> {
+  const { state, view, marketplace, q, cursor, limit } = query;
+  const [after, afterId] = readCursor(cursor, CURSOR) ?? [];
+  const dueBy = addHours(now(), DUE_SOON_HOURS).toISOString();
+  const values = {
+    accountId,
+    state,
+    marketplace,
+    after,
+    afterId,
+    dueBy,
+    words: q && containing(q.toLowerCase()),
+    limit: limit + 1,
+  };
+  const shape = [state, view, !marketplace, !cursor].join();
+  const statement = statements.get(shape) ?? prepared((on) => selectPage(versionsIn(on), query));
+  // A search is planned for its own words each time.
+  if (!q) statements.set(shape, statement);
+  const rows = await (q ? selectPage(versionsIn(db), query).execute(values) : statement(db, values));
+  const page =
+    cachedEntries(rows.map(({ version }) => version)) ?? remember(await selectPage(rowsIn(db), query).execute(values));
+  const sortKey = ({ view: order, queueAt = '' }: Entry): string[] => [
+    isQueue(query) ? queueAt : order.createdAt,
+    order.id,
+  ];
+  return toPage(page, limit, sortKey, (entry) => entry.view);
+}
+
+function isQueue({ state, view }: Query): boolean {
+  return state === 'new' || state === 'accepted' || view === 'open' || view === 'attention';
+}
+
+function selectPage<Select extends PgSelect>(from: Select, query: Query): Select {
+  const { state, view, marketplace, q, cursor } = query;
+  const queue = isQueue(query);
+  const [sortColumn, direction, beyond] = queue ? [orders.queueAt, asc, sql`>`] : [orders.createdAt, desc, sql`<`];
+  const filters = [
+    queue && isNotNull(orders.queueAt),
+    state && (queue || state === 'cancelled') && eq(orders.state, value('state')),
+    state && !queue && eq(orders.closedTab, state === 'cancelled' ? 'rejected' : state),
+    view === 'attention' && sql`${orders.queueAt} <= ${value('dueBy')}`,
+    view === 'unpaid' && sql`${orders.state} = 'completed' and ${orders.payoutId} is null`,
+    marketplace && eq(orders.marketplace, value('marketplace')),
+    q &&
+      sql`${orders.id} in (select ${orderSearch.orderId} from ${orderSearch} where ${orderSearch.words} like ${value('words')})`,
+    cursor && sql`(${sortColumn}, ${orders.id}) ${beyond} (${value('after')}, ${value('afterId')})`,
+  ];
+  return from
+    .where(and(eq(orders.accountId, value('accountId')), ...filters.map((filter) => filter || undefined)))
+    .orderBy(direction(sortColumn), direction(orders.id))
+    .limit(value('limit'));
+}
+
+function cachedEntries(versions: readonly string[]): Entry[] | undefined {
+  const page = versions.map((version) => entries.get(version));
+  return page.every((entry) => entry !== undefined) ? page : undefined;
+}
+
+function remember(rows: readonly { version: string; order: OrderRow }[]): Entry[] {
+  return rows.map(({ version, order }) => {
+    const entry = { view: orderView(order), queueAt: order.queueAt?.toISOString() };
+    entries.set(version, entry);
+    return entry;
+  });
+}

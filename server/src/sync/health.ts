@@ -1,0 +1,63 @@
+import { marketplaceLabel } from '@ticket-inventory/core';
+import { differenceInSeconds, subHours } from 'date-fns';
+import { and, eq, isNull, lt, ne, or, sql } from 'drizzle-orm';
+import type { MarketplaceFailure } from '../marketplaces';
+import { queueNotice } from '../notifications';
+import type { Context, Unit } from '../platform/context';
+import { type ConnectionRow, connections } from '../platform/database/schema';
+
+/** Keeps the marketplace's card true after a round of calls. */
+export async function recordHealth(
+  context: Context,
+  connection: ConnectionRow,
+  failures: readonly MarketplaceFailure[],
+): Promise<void> {
+  if (connection.status === 'disconnected') return;
+  const now = context.now();
+  const revoked = failures.find(({ kind }) => kind === 'unauthorised');
+  const trouble = revoked ?? failures.find(({ kind }) => kind === 'outage');
+  const status = revoked ? 'error' : trouble ? connection.status : 'connected';
+  const lastError = trouble?.message ?? null;
+  const unchanged = status === connection.status && lastError === connection.lastError;
+  if (unchanged && !trouble && connection.lastSyncAt && differenceInSeconds(now, connection.lastSyncAt) < 5) return;
+
+  const pauseMs = Math.max(0, ...failures.map(({ retryAfterMs }) => retryAfterMs));
+  await context.transact(async (unit) => {
+    await unit.tx
+      .update(connections)
+      .set({
+        status,
+        lastError,
+        ...(!trouble && { lastSyncAt: now }),
+        ...(failures.length === 0 && connection.lastError && { failingSince: null }),
+        ...(pauseMs > 0 && { reservedUntil: sql`now() + ${pauseMs} * interval '1 millisecond'` }),
+      })
+      .where(and(eq(connections.id, connection.id), ne(connections.status, 'disconnected')));
+    if (revoked && connection.status !== 'error') await announceTrouble(unit, connection, revoked.message);
+  });
+  if (!unchanged || !connection.lastSyncAt) context.hints.send(connection.accountId, ['marketplaces']);
+}
+
+/** One notice for an outage, however many listings it touches, and another only after an hour. */
+export async function announceTrouble(
+  unit: Unit,
+  connection: ConnectionRow,
+  message: string,
+  listingId?: string,
+): Promise<void> {
+  const { id, failingSince } = connections;
+  const quiet = or(isNull(failingSince), lt(failingSince, subHours(unit.now, 1)));
+  const first = await unit.tx
+    .update(connections)
+    .set({ failingSince: unit.now })
+    .where(and(eq(id, connection.id), quiet))
+    .returning({ id });
+  if (first.length === 0) return;
+  const title = `Sync error on ${marketplaceLabel(connection.marketplace, connection.simulated)}`;
+  await queueNotice(unit, {
+    accountId: connection.accountId,
+    title,
+    body: message,
+    data: { type: 'sync_error', listingId },
+  });
+}
