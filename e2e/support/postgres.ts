@@ -1,9 +1,9 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
 import { freePort } from './free-port.ts';
@@ -21,7 +21,9 @@ export function findPostgres(): string | undefined {
   const debian = '/usr/lib/postgresql';
   const versions = existsSync(debian) ? readdirSync(debian).map((version) => join(debian, version, 'bin')) : [];
   const folders = [process.env.POSTGRES_BIN, ...(process.env.PATH ?? '').split(delimiter), ...versions.reverse()];
-  return folders.find((folder) => folder && existsSync(join(folder, 'initdb')));
+  const found = folders.find((folder) => folder && existsSync(join(folder, 'initdb')));
+  // A folder on the PATH may hold links to only some of the programs.
+  return found && dirname(realpathSync(join(found, 'initdb')));
 }
 
 /** Starts a PostgreSQL of its own on a free loopback port. `durable: false` turns fsync off, for speed. */
