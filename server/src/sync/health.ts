@@ -1,6 +1,6 @@
 import { marketplaceLabel } from '@ticket-inventory/core';
-import { differenceInSeconds, subHours } from 'date-fns';
-import { and, eq, isNull, lt, ne, or, sql } from 'drizzle-orm';
+import { addMilliseconds, differenceInSeconds, subHours } from 'date-fns';
+import { and, eq, isNull, lt, ne, or } from 'drizzle-orm';
 import type { MarketplaceFailure } from '../marketplaces';
 import { queueNotice } from '../notifications';
 import type { Context, Unit } from '../platform/context';
@@ -30,7 +30,7 @@ export async function recordHealth(
         lastError,
         ...(!trouble && { lastSyncAt: now }),
         ...(failures.length === 0 && connection.lastError && { failingSince: null }),
-        ...(pauseMs > 0 && { reservedUntil: sql`now() + ${pauseMs} * interval '1 millisecond'` }),
+        ...(pauseMs > 0 && { reservedUntil: addMilliseconds(now, pauseMs) }),
       })
       .where(and(eq(connections.id, connection.id), ne(connections.status, 'disconnected')));
     if (revoked && connection.status !== 'error') await announceTrouble(unit, connection, revoked.message);

@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { addSeconds } from 'date-fns';
 import type { Context } from '../platform/context';
 import type { PushKind } from '../platform/database/schema';
 import { conflict } from '../platform/http/refusals';
@@ -8,7 +9,7 @@ const LEASE = `now() + interval '15 seconds'`;
 const RENEW_MS = 3000;
 const WAIT_FOR_LEASE_MS = 60_000;
 const UNLEASED = '(lease_until is null or lease_until < now())';
-const UNRESERVED = '(reserved_until is null or reserved_until < now())';
+const UNRESERVED = '(reserved_until is null or reserved_until < $1)';
 
 export type Step = PushKind | 'send' | 'pollOrders' | 'pollPayouts';
 
@@ -63,7 +64,7 @@ export async function dueSteps({ db, now }: Context, { connectionId, leaseId }: 
 }
 
 /** Asks the workers to leave a connection alone, and waits for its lease. */
-export async function awaitLease({ db }: Context, connectionId: string): Promise<Lease> {
+export async function awaitLease({ db, now }: Context, connectionId: string): Promise<Lease> {
   const leaseId = newId();
   for (let waited = 0; waited < WAIT_FOR_LEASE_MS; waited += 100) {
     const taken = await db.run(
@@ -71,7 +72,8 @@ export async function awaitLease({ db }: Context, connectionId: string): Promise
       [connectionId, leaseId],
     );
     if (taken.length > 0) return { connectionId, leaseId };
-    await db.run(`update connections set reserved_until = now() + interval '2 seconds' where id = $1`, [connectionId]);
+    const until = addSeconds(now(), 2).toISOString();
+    await db.run('update connections set reserved_until = $2 where id = $1', [connectionId, until]);
     await setTimeout(100);
   }
   throw conflict('conflict', 'The marketplace is still answering earlier calls. Try again in a minute.');
