@@ -19,7 +19,7 @@ export async function lockAccountListings(tx: Db, accountId: string): Promise<st
 /** Deletes everything simulated, frees what it held, and pauses every listing for review. */
 export async function endSimulation({ tx }: Unit, accountId: string): Promise<void> {
   const soldFrom = await tx
-    .select({ id: listings.id, deleted: listings.deleted })
+    .select({ id: listings.id, deleted: listings.deleted, quantityTotal: listings.quantityTotal })
     .from(listings)
     .where(
       inArray(listings.id, tx.select({ id: orders.listingId }).from(orders).where(eq(orders.accountId, accountId))),

@@ -24,7 +24,7 @@ export async function deleteListing(
       .update(listings)
       .set({ deleted: true, pricingRuleId: null, version: listing.version + 1, updatedAt: now })
       .where(eq(listings.id, id));
-    await recountTickets(tx, { id, deleted: true });
+    await recountTickets(tx, { ...listing, deleted: true });
     await requestPushes(unit, 'cut', { accountId, listingIds: [id] });
     await refreshStates(tx, [id]);
   }

@@ -41,7 +41,10 @@ export async function freeTickets(unit: Unit, listing: ListingRow, orderId: stri
 }
 
 /** Sums up the free tickets on the listing, after rows were added, removed or freed. A deleted listing keeps none. */
-export async function recountTickets(tx: Db, { id, deleted }: Pick<ListingRow, 'id' | 'deleted'>): Promise<void> {
+export async function recountTickets(
+  tx: Db,
+  { id, deleted, quantityTotal }: Pick<ListingRow, 'id' | 'deleted' | 'quantityTotal'>,
+): Promise<void> {
   const isFree = and(eq(tickets.listingId, id), isNull(tickets.orderId));
   if (deleted) {
     await tx.delete(tickets).where(isFree);
@@ -49,5 +52,6 @@ export async function recountTickets(tx: Db, { id, deleted }: Pick<ListingRow, '
   }
   const free = await tx.select({ seat: tickets.seat }).from(tickets).where(isFree);
   const freeRuns = runsOf(free.flatMap(({ seat }) => seat ?? []));
-  await tx.update(listings).set({ quantityAvailable: free.length, freeRuns }).where(eq(listings.id, id));
+  // The database checks one count against the other, so an edited total is stored with it.
+  await tx.update(listings).set({ quantityTotal, quantityAvailable: free.length, freeRuns }).where(eq(listings.id, id));
 }
