@@ -1,15 +1,10 @@
 interface DatabaseFailure {
   code?: string;
-  constraint?: string;
 }
 
 /** Drizzle wraps the driver's error; `run` does not. */
 function driverFailure(error: unknown): DatabaseFailure {
   return error instanceof Error ? ((error.cause ?? error) as DatabaseFailure) : {};
-}
-
-export function violatedConstraint(error: unknown): string | undefined {
-  return driverFailure(error).constraint;
 }
 
 /** A row that this one refers to was deleted meanwhile. */
