@@ -7,7 +7,7 @@ import { invalid, notFound, Refusal, tooLarge } from './refusals';
 export function answerFailure(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = asRefusal(error, request);
   if (refusal.status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'A call failed');
-  if (refusal instanceof TooManyTries) reply.header('retry-after', refusal.retryAfterSeconds);
+  if (refusal instanceof TooManyTries) void reply.header('retry-after', refusal.retryAfterSeconds);
   const body: FailureBody = { error: { code: refusal.code, message: refusal.message, ...refusal.extras } };
   void reply.status(refusal.status).send(body);
 }

@@ -31,7 +31,7 @@ export async function createApp(settings: Settings, now: Clock): Promise<Fastify
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler((request, reply) => answerFailure(notFound('address'), request, reply));
   app.addHook('onRequest', (_, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, now().getTime()).header('cache-control', 'no-store');
+    void reply.header(SERVER_TIME_HEADER, now().getTime()).header('cache-control', 'no-store');
     done();
   });
 

@@ -15,7 +15,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
         cacheControl: false,
         setHeaders(reply, path) {
           const hashed = /[.-][0-9a-f]{32}\b/.test(path);
-          reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+          void reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
         },
       });
       web.setNotFoundHandler((request, reply) => {
