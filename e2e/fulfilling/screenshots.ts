@@ -24,7 +24,9 @@ try {
     const { page } = await openPhone(browser, server.url, { session, path, width: WIDTH, height: HEIGHT });
     await arrange(page);
     await page.waitForLoadState('networkidle');
-    return page.screenshot({ animations: 'disabled' });
+    const picture = await page.screenshot({ animations: 'disabled' });
+    await page.context().close();
+    return picture;
   };
   const pathOf = (method: TicketType): string => `/order/${routineOrder(items, method).id}`;
 
