@@ -22,6 +22,8 @@ export async function createApp(settings: Settings, now: Clock): Promise<Fastify
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_JSON_BYTES,
+    // The database stays open while the server drains, so a call that still arrives is served.
+    return503OnClosing: false,
     routerOptions: { maxParamLength: 2000 },
     frameworkErrors: (_, request, reply) => answerFailure(notFound('address'), request, reply),
   });
