@@ -96,6 +96,12 @@ test('once an order holds tickets, the place and those seats are locked, and uns
   await seller.offeredOnce('viagogo', listing.id, 3);
 });
 
+test('a listing can grow past the number of seats that it began with', async () => {
+  const seller = await server.signUp();
+  const grown = await edit(seller, await seller.addListing(), { seatTo: 6, quantityTotal: 6 });
+  expect(grown).toMatchObject({ quantityTotal: 6, quantityAvailable: 6, freeSeats: [1, 2, 3, 4, 5, 6] });
+});
+
 test('general admission cannot shrink below what is sold', async () => {
   const seller = await newSeller();
   const listing = await seller.addLiveListing({ seatFrom: null });
