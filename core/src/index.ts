@@ -9,7 +9,7 @@ export * from './phone-number';
 export * from './pricing';
 export * from './seats';
 export * from './tracking';
-export { CARRIERS, type Carrier } from './tracking-formats';
+export { CARRIERS } from './tracking-formats';
 export * from './transfer-reference';
 export * from './zones';
 export * from './contract/accounts';
