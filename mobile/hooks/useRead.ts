@@ -9,6 +9,7 @@ interface ReadOptions {
   keepPrevious?: boolean;
   /** Asks again at this interval, for an answer that changes with time alone. */
   refetchInterval?: number;
+  refetchOnMount?: boolean;
 }
 
 /** One GET of the contract. It is cached, kept for offline use, and refetched when its topic changes. */

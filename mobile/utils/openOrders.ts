@@ -1,9 +1,4 @@
-import { orderAllows, urgencyAt, type Order } from '@ticket-inventory/core';
-
-export function needsAttention(order: Order, now: Date): boolean {
-  const urgency = urgencyAt(new Date(order.deadlineAt), now);
-  return urgency === 'overdue' || urgency === 'urgent' || order.delivery?.status === 'refused';
-}
+import { orderAllows, type Order } from '@ticket-inventory/core';
 
 /** The search that stands in for the server's while there is no signal. */
 export function matchesSearch(order: Order, search: string): boolean {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AttentionStrip } from '@/components/orders/AttentionStrip';
 import {
   DateField,
   EmptyState,
@@ -37,6 +38,7 @@ export function AnalyticsScreen(): ReactElement {
           options={RANGES.map((value) => ({ value, label: t(`analytics.range.${value}`) }))}
         />
       </Header>
+      <AttentionStrip />
       <ScrollBody>
         {name === 'custom' && (
           <Section icon="calendar-outline" title={t('analytics.dates')}>

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Countdown } from '@/components/orders/Countdown';
 import { StatePill } from '@/components/orders/OrderPills';
-import { eventStartOf, placeOf, ticketsOf } from '@/components/orders/orderText';
+import { eventStartOf } from '@/components/orders/orderText';
+import { Seating } from '@/components/orders/Seating';
 import { Header, Text } from '@/components/ui';
 import { t } from '@/i18n';
 
@@ -23,9 +24,7 @@ export function WorkHeader({ order }: { order: Order }): ReactElement {
         <Text variant="small" colour="on-solid" maxFontSizeMultiplier={1.3}>
           {eventStartOf(order)}
         </Text>
-        <Text variant="smallStrong" colour="on-solid" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {`${ticketsOf(order)} · ${placeOf(order)}`}
-        </Text>
+        <Seating order={order} colour="on-solid" maxFontSizeMultiplier={1.3} />
       </View>
     </Header>
   );

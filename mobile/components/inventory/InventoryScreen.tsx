@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { UnsentSummary } from '@/components/edits/UnsentSummary';
+import { AttentionStrip } from '@/components/orders/AttentionStrip';
 import { Button, FilterPills, Header, IconButton, Notice, PagedList, Screen, SearchBox } from '@/components/ui';
 import { SEARCH_DELAY_MS } from '@/hooks/inventory/useEventSearch';
 import { useInventory } from '@/hooks/inventory/useInventory';
@@ -77,6 +78,7 @@ export function InventoryScreen(): ReactElement {
           ]}
         />
       </Header>
+      <AttentionStrip />
       <PagedList
         query={inventory}
         renderItem={(listing) => <ListingCard listing={listing} simulated={simulated} />}

@@ -58,7 +58,7 @@ export function OrderScreen({ order }: { order: ShownOrder }): ReactElement {
         <Recipient order={order} />
       </Section>
       <History order={order} />
-      <RejectSheet order={order} visible={rejecting} onClose={() => setRejecting(false)} />
+      {rejecting && <RejectSheet order={order} onClosed={() => setRejecting(false)} />}
     </DetailScreen>
   );
 }

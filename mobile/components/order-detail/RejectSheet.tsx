@@ -8,13 +8,8 @@ import { useOnline } from '@/hooks/useOnline';
 import { t } from '@/i18n';
 import { toast } from '@/services/toast';
 
-interface RejectSheetProps {
-  order: Order;
-  visible: boolean;
-  onClose: () => void;
-}
-
-export function RejectSheet({ order, visible, onClose }: RejectSheetProps): ReactElement {
+export function RejectSheet({ order, onClosed }: { order: Order; onClosed: () => void }): ReactElement {
+  const [visible, setVisible] = useState(true);
   const [chosen, setChosen] = useState<RejectReason>();
   const [tried, setTried] = useState(false);
   const rejecting = useOrderAction('rejectOrder', order.id);
@@ -26,7 +21,7 @@ export function RejectSheet({ order, visible, onClose }: RejectSheetProps): Reac
     if (!reason) return;
     const input = { params: { id: order.id }, body: { reason } };
     if (!(await rejecting.run(input, ({ state }) => state === 'rejected'))) return;
-    onClose();
+    setVisible(false);
     toast.success(t('orders.reject.done'));
   };
 
@@ -46,7 +41,8 @@ export function RejectSheet({ order, visible, onClose }: RejectSheetProps): Reac
         onPress: reject,
       }}
       error={tried && !reason ? new Error(t('orders.reject.choose')) : rejecting.failure}
-      onClose={onClose}
+      onClose={() => setVisible(false)}
+      onClosed={onClosed}
     >
       {rejecting.checking && <Notice icon="sync" message={t('orders.actions.checking')} />}
       <Notice tone="warning" message={warnings.filter(Boolean).join(' ')} />

@@ -5,7 +5,8 @@ import { Card, IconTile, Text } from '@/components/ui';
 import { t } from '@/i18n';
 import { Countdown } from './Countdown';
 import { FlagPills, StatePill } from './OrderPills';
-import { eventStartOf, marketplaceOf, METHOD_ICONS, placeOf, ticketsOf } from './orderText';
+import { eventStartOf, marketplaceOf, METHOD_ICONS } from './orderText';
+import { Seating } from './Seating';
 
 interface OrderCardProps {
   order: Order;
@@ -33,7 +34,7 @@ export function OrderCard({ order, showState, onPress }: OrderCardProps): ReactE
           <Text variant="small" colour="muted">
             {eventStartOf(order)}
           </Text>
-          <Text variant="smallStrong">{`${ticketsOf(order)} · ${placeOf(order)}`}</Text>
+          <Seating order={order} />
           <Text variant="small" colour="muted">{`${marketplaceOf(order)} · ${order.externalOrderId}`}</Text>
         </View>
       </View>

@@ -1,43 +1,41 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { AlertsPermissionCard } from '@/components/notifications/AlertsPermissionCard';
 import { FilterPills, Header, PagedList, Screen, SearchBox } from '@/components/ui';
-import { useOrderCounts } from '@/hooks/orders/useOpenOrders';
-import { QUEUE_TABS, useQueue, type QueueTab } from '@/hooks/orders/useQueue';
+import { useAttention } from '@/hooks/orders/useAttention';
+import { useQueue } from '@/hooks/orders/useQueue';
+import { chooseQueueTab, QUEUE_TABS, searchQueue, useQueueView, type QueueTab } from '@/hooks/orders/useQueueView';
+import { useRead } from '@/hooks/useRead';
 import { t } from '@/i18n';
 import { AttentionStrip } from './AttentionStrip';
 import { OrderCard } from './OrderCard';
 
 export function OrderQueue(): ReactElement {
-  const [tab, setTab] = useState<QueueTab>('new');
-  const [typed, setTyped] = useState('');
+  const { tab, typed } = useQueueView();
   const [settled] = useDebounce(typed.trim(), 250);
   const search = typed.trim() && settled;
-  const counts = useOrderCounts();
+  const byState = useRead('countOrders', {}).data;
+  const counts = { ...byState, ...useAttention().counts };
   const queue = useQueue(tab, search);
 
-  const choose = (chosen: QueueTab): void => {
-    setTyped('');
-    setTab(chosen);
-  };
   const tabs: QueueTab[] = tab === 'attention' ? [tab, ...QUEUE_TABS] : [...QUEUE_TABS];
   const view = search ? 'search' : tab;
-  const toDeliver = counts && counts.new + counts.accepted;
+  const toDeliver = byState && byState.new + byState.accepted;
 
   return (
     <Screen>
       <Header title={t('orders.title')} subtitle={search ? t('orders.searching') : summaryOf(toDeliver)}>
-        <SearchBox label={t('orders.search')} value={typed} onChange={setTyped} />
+        <SearchBox label={t('orders.search')} value={typed} onChange={searchQueue} />
         {!search && (
           <FilterPills
             value={tab}
-            onChange={choose}
-            options={tabs.map((value) => ({ value, label: t(`orders.tabs.${value}`), count: counts?.[value] }))}
+            onChange={chooseQueueTab}
+            options={tabs.map((value) => ({ value, label: t(`orders.tabs.${value}`), count: counts[value] }))}
           />
         )}
       </Header>
-      {counts && <AttentionStrip counts={counts} onPress={() => choose('attention')} />}
+      <AttentionStrip />
       <PagedList
         key={view}
         query={queue}

@@ -25,14 +25,18 @@ export function ticketsOf(order: Order): string {
 }
 
 /** "Sec 112 · Row F · Seats 1–2" */
-export function placeOf({ section, row, seats }: Order, separator = ' · '): string {
-  return [
-    t('orders.place.section', { section }),
-    row && t('orders.place.row', { row }),
-    seats.length > 0 && t('orders.place.seats', { count: seats.length, seats: formatSeats(seats) }),
-  ]
-    .filter(Boolean)
-    .join(separator);
+export function placeOf(order: Order, separator = ' · '): string {
+  return [rowOf(order, separator), seatRangeOf(order)].filter(Boolean).join(separator);
+}
+
+/** "Sec 112 · Row F" */
+export function rowOf({ section, row }: Order, separator = ' · '): string {
+  return t('orders.place.section', { section }) + (row ? separator + t('orders.place.row', { row }) : '');
+}
+
+/** Empty for general admission. */
+export function seatRangeOf({ seats }: Order): string {
+  return seats.length > 0 ? t('orders.place.seats', { count: seats.length, seats: formatSeats(seats) }) : '';
 }
 
 export function eventStartOf({ event }: Order): string {

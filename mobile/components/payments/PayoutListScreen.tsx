@@ -1,5 +1,6 @@
 import { MARKETPLACE_NAMES, MARKETPLACES, type Marketplace } from '@ticket-inventory/core';
 import { useState, type ReactElement } from 'react';
+import { AttentionStrip } from '@/components/orders/AttentionStrip';
 import { FilterPills, Header, PagedList, Screen } from '@/components/ui';
 import { usePages, useRead } from '@/hooks/useRead';
 import { t } from '@/i18n';
@@ -26,6 +27,7 @@ export function PayoutListScreen(): ReactElement {
           ]}
         />
       </Header>
+      <AttentionStrip />
       {view === 'unpaid' ? <UnpaidOrders /> : <Payouts key={view} marketplace={view === 'all' ? undefined : view} />}
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { FloatingTabBar } from '@/components/ui';
 import { useProfile } from '@/contexts/SignedIn';
-import { useOrdersBadge } from '@/hooks/orders/useOpenOrders';
+import { useOrdersBadge } from '@/hooks/orders/useAttention';
 import { t } from '@/i18n';
 
 const TABS = [
@@ -15,14 +15,14 @@ const TABS = [
 
 export function MainTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { isOwner } = useProfile();
-  const badges = { orders: useOrdersBadge() };
+  const waiting = useOrdersBadge();
   return (
     <FloatingTabBar
       tabs={TABS.filter(({ name }) => isOwner || name !== 'payments').map(({ name, icon }) => ({
         label: t(`common.tabs.${name}`),
         icon: `${icon}-outline`,
         chosenIcon: icon,
-        badge: name === 'orders' ? badges.orders : undefined,
+        badge: name === 'orders' ? waiting : undefined,
         chosen: state.routes[state.index]?.name === name,
         onPress: () => navigation.navigate(name),
       }))}

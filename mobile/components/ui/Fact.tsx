@@ -5,7 +5,7 @@ import { Icon, IconTile, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface FactProps {
-  icon: IconName;
+  icon?: IconName;
   tone?: Tone;
   label: string;
   value: string;
@@ -17,7 +17,7 @@ interface FactProps {
 export function Fact({ icon, tone, label, value, hint, trailing }: FactProps): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
-      <IconTile name={icon} tone={tone} shape="disc" />
+      {icon && <IconTile name={icon} tone={tone} shape="disc" />}
       <View className="flex-1">
         <Text variant="caption" colour="muted">
           {label}

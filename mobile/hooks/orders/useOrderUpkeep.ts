@@ -7,12 +7,13 @@ import { noticePermission } from '@/services/push';
 import { setIconBadge, setReminders } from '@/services/reminders/device-alerts';
 import { planReminders } from '@/services/reminders/plan';
 import { useStore } from '@/utils/store';
-import { useOpenOrders, useOrdersBadge } from './useOpenOrders';
+import { useOrdersBadge } from './useAttention';
+import { useOpenOrders } from './useOpenOrders';
 
 /** What goes on behind every screen: reminders, the icon's badge, unfinished uploads and finished drafts. */
 export function useOrderUpkeep(): void {
   const { userId, notifyPrefs } = useProfile().member;
-  const { data: open, isFetchedAfterMount, isSuccess } = useOpenOrders();
+  const { data: open, isFetchedAfterMount, isSuccess } = useOpenOrders({ refetchOnMount: true });
   const badge = useOrdersBadge();
   const permitted = useStore(noticePermission) === 'granted';
   const wanted = notifyPrefs.order_deadline.push;
