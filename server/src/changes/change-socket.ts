@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Context } from '../platform/context';
 import { sessions } from '../platform/database/schema';
 import type { Stop } from '../platform/feature';
-import { actorFor } from '../platform/http/authenticate';
+import { authenticator } from '../platform/http/authenticate';
 import type { Actor } from '../platform/http/handlers';
 
 type Events = Record<typeof CHANGED_EVENT, (topics: Topic[]) => void>;
@@ -26,8 +26,9 @@ export async function openChangeSocket(context: Context, http: HttpServer): Prom
   const socketsOf = (accountId: string): MemberSocket[] =>
     [...(adapter.rooms.get(accountId) ?? [])].flatMap((id) => sockets.get(id) ?? []);
 
+  const actorFor = authenticator(context.db);
   io.use((socket, next) => {
-    actorFor(context.db, credentials.safeParse(socket.handshake.auth).data?.token ?? '').then(
+    actorFor(credentials.safeParse(socket.handshake.auth).data?.token ?? '').then(
       (actor) => {
         if (!actor) return next(new Error('Sign in to continue.'));
         socket.data = actor;

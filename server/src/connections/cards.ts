@@ -1,12 +1,13 @@
 import { CREDENTIAL_FIELDS, type Marketplace, type MarketplaceCard, MARKETPLACES } from '@ticket-inventory/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../platform/database/database';
+import { packedRow } from '../platform/database/packed';
 import { prepared } from '../platform/database/prepared';
 import { type ConnectionRow, connections } from '../platform/database/schema';
 
 const selectOne = prepared((db) =>
   db
-    .select()
+    .select({ connection: packedRow(connections) })
     .from(connections)
     .where(
       and(
@@ -21,7 +22,7 @@ export async function findConnection(
   accountId: string,
   marketplace: Marketplace,
 ): Promise<ConnectionRow | undefined> {
-  return (await selectOne(db, { accountId, marketplace }))[0];
+  return (await selectOne(db, { accountId, marketplace }))[0]?.connection;
 }
 
 export function connectionsOf(db: Db, accountId: string): Promise<ConnectionRow[]> {

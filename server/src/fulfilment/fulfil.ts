@@ -1,4 +1,4 @@
-import { type OrderDetail, type Parsed, selectionProblem } from '@ticket-inventory/core';
+import { NO_TRANSFER_REF, type OrderDetail, type Parsed, selectionProblem } from '@ticket-inventory/core';
 import { and, eq, inArray } from 'drizzle-orm';
 import { lockFor, orderDetailView } from '../orders';
 import type { Unit } from '../platform/context';
@@ -32,8 +32,7 @@ export async function correctFulfilment(
   const { airbill } = order.deliveryInput;
   if (order.method === 'barcode')
     throw invalid({ method: 'Delivered barcodes cannot be corrected. Ask the marketplace to refuse them.' });
-  if (!airbill && !body.transferRef)
-    throw invalid({ transferRef: 'Enter the transfer’s confirmation number or link.' });
+  if (!airbill && !body.transferRef) throw invalid({ transferRef: NO_TRANSFER_REF });
   const entered = airbill
     ? enteredAirbill(unit, { ...airbill, ...body })
     : enteredTransfer(unit, body.transferRef ?? '');

@@ -1,8 +1,15 @@
 import type { CallAnswer } from '@ticket-inventory/core';
 import { and, eq, ne } from 'drizzle-orm';
-import { adapterFor, type AirbillFile, type MarketplaceAdapter, MarketplaceFailure, orderRef } from '../marketplaces';
+import {
+  adapterFor,
+  type AirbillFile,
+  type MarketplaceAdapter,
+  MarketplaceFailure,
+  orderRef,
+  readConnection,
+} from '../marketplaces';
 import type { Context } from '../platform/context';
-import { connections, type OrderRow, orders } from '../platform/database/schema';
+import { type OrderRow, orders } from '../platform/database/schema';
 import type { Download } from '../platform/http/handlers';
 import { conflict, found } from '../platform/http/refusals';
 
@@ -26,8 +33,7 @@ export async function findReuse(
 }
 
 export async function adapterOf(context: Context, order: OrderRow): Promise<MarketplaceAdapter> {
-  const [connection] = await context.db.select().from(connections).where(eq(connections.id, order.connectionId));
-  return adapterFor(context, found(connection, 'order'));
+  return adapterFor(context, found(await readConnection(context.db, order.connectionId), 'order'));
 }
 
 export async function marketplaceLabelOf(context: Context, order: OrderRow): Promise<AirbillFile | null> {

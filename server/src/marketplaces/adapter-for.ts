@@ -1,6 +1,10 @@
 import { MARKETPLACE_NAMES } from '@ticket-inventory/core';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import type { ConnectionRow, OrderRow } from '../platform/database/schema';
+import type { Db } from '../platform/database/database';
+import { packedRow } from '../platform/database/packed';
+import { prepared } from '../platform/database/prepared';
+import { type ConnectionRow, connections, type OrderRow } from '../platform/database/schema';
 import type { MarketplaceAdapter, OrderRef } from './adapter';
 import { MarketplaceFailure } from './failure';
 import { liveAdapter } from './live';
@@ -9,6 +13,17 @@ import { simulatedAdapter } from './simulated/adapter';
 export function adapterFor(context: Context, connection: ConnectionRow, signal?: AbortSignal): MarketplaceAdapter {
   if (connection.status === 'disconnected') return disconnectedAdapter(connection);
   return (connection.simulated ? simulatedAdapter : liveAdapter)(context, connection, signal);
+}
+
+const selectConnection = prepared((db) =>
+  db
+    .select({ connection: packedRow(connections) })
+    .from(connections)
+    .where(eq(connections.id, sql.placeholder('id'))),
+);
+
+export async function readConnection(db: Db, id: string): Promise<ConnectionRow | undefined> {
+  return (await selectConnection(db, { id }))[0]?.connection;
 }
 
 export function orderRef({ externalOrderId, quantity, seats, sold }: OrderRow): OrderRef {

@@ -16,9 +16,9 @@ export interface MarketplaceAdapter {
   /** Creates the listing, or replaces all of it. A repeat after a lost answer must not create a second. */
   publish(offer: Offer): Promise<Published>;
   /** Lowers the marketplace's own count to the offer's, never raising it. Answers with the count it now has. */
-  lowerQuantity(offer: Offer): Promise<number>;
+  lowerQuantity(offer: OfferTerms): Promise<number>;
   /** Sends the price and no quantity. */
-  reprice(offer: Offer): Promise<void>;
+  reprice(offer: OfferTerms): Promise<void>;
   /** A listing that is not there counts as delisted. */
   delist(offer: OfferRef): Promise<void>;
 
@@ -57,8 +57,11 @@ export interface OfferedEvent {
   externalId: string | null;
 }
 
-export interface Offer extends OfferRef {
+export interface Offer extends OfferTerms {
   event: OfferedEvent;
+}
+
+export interface OfferTerms extends OfferRef {
   section: string;
   row: string;
   /** What to offer: the run's length where `seatsTogether`, otherwise all that is available. */

@@ -1,5 +1,5 @@
 export type * from './adapter';
-export { adapterFor, orderRef } from './adapter-for';
+export { adapterFor, orderRef, readConnection } from './adapter-for';
 export { MarketplaceFailure, nextTry } from './failure';
 export { checkCredentials } from './live';
 export * as simulated from './simulated/state';

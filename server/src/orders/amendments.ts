@@ -7,7 +7,7 @@ import { type Buyer, listings, type OrderRow } from '../platform/database/schema
 import { freeTickets, holdTickets, requestPushes, type StockedListing } from '../stock';
 import { allocate, namedSeats } from './allocation';
 import { lockListingOf } from './give-back';
-import { marketplaceOf, noted } from './moves';
+import { marketplaceOf, noted, nothingToSend } from './moves';
 import { announce } from './notices';
 import { indexOrder } from './store';
 
@@ -30,7 +30,13 @@ export async function withReportedTickets(
   await requestPushes(unit, 'cut', { accountId: order.accountId, listingIds: [listing.id] });
   const pause = order.started ? ' The listing is paused until you have checked its seats.' : '';
   const detail = `The tickets changed from ${ticketsOf(order)} to ${ticketsOf(held)}.${pause}`;
-  return revised(unit, { ...order, ...held, state: held.oversold ? 'new' : order.state }, detail);
+  return revised(unit, held.oversold ? unaccepted({ ...order, ...held }) : { ...order, ...held }, detail);
+}
+
+/** An oversold order can only be rejected, so an acceptance that has not gone out yet never does. */
+function unaccepted(order: OrderRow): OrderRow {
+  if (order.acceptance !== 'local') return { ...order, state: 'new' };
+  return nothingToSend({ ...order, state: 'new', acceptance: 'none' });
 }
 
 /** Takes a new payout, deadline or recipient. What a report leaves out stays as we know it. */

@@ -2,10 +2,9 @@ import { DUE_SOON_HOURS, ORDER_COUNT_CAP, type OrderCounts } from '@ticket-inven
 import { addHours } from 'date-fns';
 import type { Context } from '../platform/context';
 import { found } from '../platform/http/refusals';
+import { FIRST_DEADLINE } from './queue';
 
 const open = (state: string): string => `state = '${state}' and queue_at is not null`;
-// Deadlines lie in this century, and refused orders are queued a century earlier.
-const FIRST_DEADLINE = `'2000-01-01Z'`;
 
 const FILTERS: Record<keyof OrderCounts, string> = {
   new: open('new'),
@@ -13,8 +12,8 @@ const FILTERS: Record<keyof OrderCounts, string> = {
   fulfilled: `closed_tab = 'fulfilled'`,
   rejected: `closed_tab = 'rejected'`,
   completed: `closed_tab = 'completed'`,
-  refused: `queue_at < ${FIRST_DEADLINE}`,
-  overdue: `queue_at between ${FIRST_DEADLINE} and $2`,
+  refused: `queue_at < '${FIRST_DEADLINE}'`,
+  overdue: `queue_at between '${FIRST_DEADLINE}' and $2`,
   dueSoon: 'queue_at > $2 and queue_at <= $3',
   attention: 'queue_at <= $3',
 };

@@ -12,7 +12,7 @@ export { lockFor, orderConflict, refuseOthersClaim, refuseStaleRevision } from '
 export { takeNewOrder } from './intake';
 export { accepting, dueToSend, noted } from './moves';
 export { recordOutcomes, type SendOutcome } from './send-outcomes';
-export { findReported, lockOrder } from './store';
+export { findReported, lockOrder, unsentOrders } from './store';
 export { updateOrder } from './updates';
 export { orderDetailView, readOrder };
 

@@ -6,6 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
+import { packedRow } from '../platform/database/packed';
 import { prepared } from '../platform/database/prepared';
 import { type OrderRow, orders, orderSearch } from '../platform/database/schema';
 import { containing, readCursor, toPage } from '../platform/http/paging';
@@ -21,7 +22,11 @@ interface Entry {
 // PostgreSQL changes a row's xmin at every write, so a view kept under it cannot go stale.
 const rowVersion = sql<string>`${orders.id} || ':' || ${orders}.xmin`;
 const versionsIn = (db: Db) => db.select({ version: rowVersion }).from(orders).$dynamic();
-const rowsIn = (db: Db) => db.select({ version: rowVersion, order: orders }).from(orders).$dynamic();
+const rowsIn = (db: Db) =>
+  db
+    .select({ version: rowVersion, order: packedRow(orders) })
+    .from(orders)
+    .$dynamic();
 const entries = new LRUCache<string, Entry>({ max: 5000 });
 const statements = new Map<string, (db: Db, values: Record<string, unknown>) => Promise<{ version: string }[]>>();
 const CURSOR = z.tuple([instant.refine((at) => at >= '0001'), id]);

@@ -1,13 +1,11 @@
-import { awaitsDelivery, nextAlertAt } from '@ticket-inventory/core';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { bulkInsert, bulkUpdate } from '../platform/database/bulk';
 import type { Db } from '../platform/database/database';
+import { packedRow } from '../platform/database/packed';
 import { prepared } from '../platform/database/prepared';
 import { type OrderRow, orders, orderSearch } from '../platform/database/schema';
 import { found } from '../platform/http/refusals';
-
-/** An order that a marketplace turned down is queued this far ahead of its deadline, which puts it on top. */
-const REFUSED_HEAD_START_MS = 100 * 365 * 86_400_000;
+import { scheduled } from './queue';
 
 const STORED = Object.keys(getTableColumns(orders)).filter((key) => key !== 'closedTab') as (keyof OrderRow)[];
 // `payoutId` is the payouts feature's to write.
@@ -53,43 +51,40 @@ export function indexOrder(tx: Db, { id, accountId, externalOrderId, buyer, sold
   return upsertWords(tx, [{ orderId: id, accountId, words: words.toLowerCase() }]);
 }
 
-function scheduled(order: OrderRow): OrderRow {
-  if (!awaitsDelivery(order.state, order.deliveryStatus)) return { ...order, queueAt: null, alertDueAt: null };
-  const refused = order.deliveryStatus === 'refused' || order.decision?.status === 'failed';
-  return {
-    ...order,
-    queueAt: new Date(order.deadlineAt.getTime() - (refused ? REFUSED_HEAD_START_MS : 0)),
-    alertDueAt: nextAlertAt(order.deadlineAt, order.alertedHours),
-  };
-}
+const value = sql.placeholder;
+const wholeOrders = (db: Db) => db.select({ order: packedRow(orders) }).from(orders);
+const unpacked = ({ order }: { order: OrderRow }): OrderRow => order;
 
-const ownOrder = and(eq(orders.id, sql.placeholder('id')), eq(orders.accountId, sql.placeholder('accountId')));
-const selectOne = prepared((db) => db.select().from(orders).where(ownOrder));
-const lockOne = prepared((db) => db.select().from(orders).where(ownOrder).for('no key update'));
+const ownOrder = and(eq(orders.id, value('id')), eq(orders.accountId, value('accountId')));
+const selectOne = prepared((db) => wholeOrders(db).where(ownOrder));
+const lockOne = prepared((db) => wholeOrders(db).where(ownOrder).for('no key update'));
 const lockMany = prepared((db) =>
-  db
-    .select()
-    .from(orders)
-    .where(sql`${orders.id} = any(${sql.placeholder('ids')}::uuid[])`)
+  wholeOrders(db)
+    .where(sql`${orders.id} = any(${value('ids')}::uuid[])`)
     .orderBy(orders.id)
     .for('no key update'),
 );
-const reported = and(
-  eq(orders.connectionId, sql.placeholder('connectionId')),
-  eq(orders.externalOrderId, sql.placeholder('externalOrderId')),
+const onConnection = eq(orders.connectionId, value('connectionId'));
+const selectReported = prepared((db) =>
+  wholeOrders(db).where(and(onConnection, eq(orders.externalOrderId, value('externalOrderId')))),
 );
-const selectReported = prepared((db) => db.select().from(orders).where(reported));
+const selectUnsent = prepared((db) =>
+  wholeOrders(db)
+    .where(and(onConnection, sql`${orders.sendAt} <= ${value('now')}`))
+    .orderBy(orders.sendAt)
+    .limit(value('limit')),
+);
 
 export async function readOrder(db: Db, accountId: string, id: string): Promise<OrderRow> {
-  return found((await selectOne(db, { accountId, id }))[0], 'order');
+  return found((await selectOne(db, { accountId, id }))[0]?.order, 'order');
 }
 
 export async function lockOrder(tx: Db, accountId: string, id: string): Promise<OrderRow> {
-  return found((await lockOne(tx, { accountId, id }))[0], 'order');
+  return found((await lockOne(tx, { accountId, id }))[0]?.order, 'order');
 }
 
-export function lockOrders(tx: Db, ids: readonly string[]): Promise<OrderRow[]> {
-  return lockMany(tx, { ids });
+export async function lockOrders(tx: Db, ids: readonly string[]): Promise<OrderRow[]> {
+  return (await lockMany(tx, { ids })).map(unpacked);
 }
 
 export async function findReported(
@@ -97,5 +92,10 @@ export async function findReported(
   connectionId: string,
   externalOrderId: string,
 ): Promise<OrderRow | undefined> {
-  return (await selectReported(db, { connectionId, externalOrderId }))[0];
+  return (await selectReported(db, { connectionId, externalOrderId }))[0]?.order;
+}
+
+/** The orders with a decision or delivery due at a marketplace, oldest first. */
+export async function unsentOrders(db: Db, connectionId: string, now: Date, limit: number): Promise<OrderRow[]> {
+  return (await selectUnsent(db, { connectionId, now: now.toISOString(), limit })).map(unpacked);
 }

@@ -7,6 +7,7 @@ import {
 } from '@ticket-inventory/core';
 import { bulkUpdate } from '../platform/database/bulk';
 import type { Db } from '../platform/database/database';
+import { anyId } from '../platform/database/prepared';
 import { type ListingRow, listings } from '../platform/database/schema';
 
 type Standing = Pick<ListingRow, 'deleted' | 'paused' | 'quantityAvailable' | 'targets'>;
@@ -20,7 +21,7 @@ const SELECT_STANDING = `
     select offers.state from offers join connections on connections.id = offers.connection_id
     where offers.listing_id = listings.id and listings.targets ? offers.marketplace and connections.status <> 'disconnected'
   ) as offers
-  from listings where id = any($1::uuid[])`;
+  from listings where id = ${anyId('$1')}`;
 
 const saveStates = bulkUpdate(listings, ['state']);
 

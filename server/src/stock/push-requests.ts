@@ -1,4 +1,5 @@
 import type { Unit } from '../platform/context';
+import { anyId } from '../platform/database/prepared';
 import type { PushKind } from '../platform/database/schema';
 import { refreshStates } from './listing-states';
 
@@ -6,7 +7,7 @@ const ADD_OFFERS = `
   insert into offers (listing_id, connection_id, marketplace)
   select listings.id, connections.id, connections.marketplace
   from listings join connections using (account_id)
-  where listings.id = any($1::uuid[]) and not listings.deleted
+  where listings.id = ${anyId('$1')} and not listings.deleted
     and listings.targets ? connections.marketplace and connections.status <> 'disconnected'
   on conflict do nothing`;
 
@@ -14,7 +15,7 @@ const ADD_REQUESTS = `
   insert into push_requests (offer_id, connection_id, kind, due_at)
   select offers.id, offers.connection_id, $2, $3
   from offers join connections on connections.id = offers.connection_id
-  where offers.listing_id = any($1::uuid[]) and connections.status <> 'disconnected'
+  where offers.listing_id = ${anyId('$1')} and connections.status <> 'disconnected'
     and ($4::uuid is null or connections.id = $4)`;
 
 const RESTART_REQUESTS = `
@@ -35,7 +36,7 @@ export async function requestPushes(
   { accountId, listingIds, connectionId }: Scope,
 ): Promise<void> {
   wakeAfterCommit(unit, accountId);
-  await unit.tx.run(ADD_REQUESTS, [listingIds, kind, unit.now.toISOString(), connectionId ?? null]);
+  await unit.tx.write(ADD_REQUESTS, [listingIds, kind, unit.now.toISOString(), connectionId ?? null]);
 }
 
 /**
@@ -43,14 +44,14 @@ export async function requestPushes(
  * date. The caller holds their locks. A change that takes tickets off sale also needs a `cut`, which goes first.
  */
 export async function publishListings(unit: Unit, scope: Scope): Promise<void> {
-  await unit.tx.run(ADD_OFFERS, [scope.listingIds]);
+  await unit.tx.write(ADD_OFFERS, [scope.listingIds]);
   await requestPushes(unit, 'publish', scope);
   await refreshStates(unit.tx, scope.listingIds);
 }
 
 export async function retryPushes(unit: Unit, accountId: string, listingId: string): Promise<void> {
   wakeAfterCommit(unit, accountId);
-  await unit.tx.run(RESTART_REQUESTS, [listingId, unit.now.toISOString()]);
+  await unit.tx.write(RESTART_REQUESTS, [listingId, unit.now.toISOString()]);
 }
 
 export function wakeAfterCommit(unit: Unit, accountId: string): void {

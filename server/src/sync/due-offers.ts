@@ -1,23 +1,28 @@
 import { eq, sql } from 'drizzle-orm';
+import { packed, packedRow } from '../platform/database/packed';
 import { prepared } from '../platform/database/prepared';
-import {
-  type EventRow,
-  events,
-  type ListingRow,
-  listings,
-  type OfferRow,
-  offers,
-  type PushKind,
-} from '../platform/database/schema';
+import { type ListingRow, listings, type OfferRow, offers, type PushKind } from '../platform/database/schema';
 import type { Lane } from './lane';
 
-const { deleted, paused, quantityAvailable, freeRuns, targets, section, row, split, ticketType, price } = listings;
-const LISTING = { deleted, paused, quantityAvailable, freeRuns, targets, section, row, split, ticketType, price };
+const { eventId, section, row, split, ticketType, price } = listings;
+const { deleted, paused, quantityAvailable, freeRuns, targets } = listings;
+const LISTING = {
+  eventId,
+  section,
+  row,
+  split,
+  ticketType,
+  price,
+  deleted,
+  paused,
+  quantityAvailable,
+  freeRuns,
+  targets,
+};
 
 export interface DueOffer {
   offer: OfferRow;
   listing: Pick<ListingRow, keyof typeof LISTING>;
-  event: EventRow;
   /** Read in the same snapshot as the values, so the values include every change that these ask for. */
   requests: { id: number; kind: PushKind; attempts: number }[];
 }
@@ -27,16 +32,14 @@ const value = sql.placeholder;
 const selectDue = prepared((db) =>
   db
     .select({
-      offer: offers,
-      listing: LISTING,
-      event: events,
+      offer: packedRow(offers),
+      listing: packed(LISTING),
       requests: sql<DueOffer['requests']>`(
         select json_agg(json_build_object('id', owed.id, 'kind', owed.kind, 'attempts', owed.attempts))
         from push_requests owed where owed.offer_id = ${offers.id})`,
     })
     .from(offers)
     .innerJoin(listings, eq(listings.id, offers.listingId))
-    .innerJoin(events, eq(events.id, listings.eventId))
     .where(
       sql`${offers.id} = any(array(
         select offer_id from push_requests

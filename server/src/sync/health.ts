@@ -1,18 +1,15 @@
 import { marketplaceLabel } from '@ticket-inventory/core';
 import { addMilliseconds, differenceInSeconds, subHours } from 'date-fns';
 import { and, eq, isNull, lt, ne, or } from 'drizzle-orm';
-import type { MarketplaceFailure } from '../marketplaces';
 import { queueNotice } from '../notifications';
 import type { Context, Unit } from '../platform/context';
 import { type ConnectionRow, connections } from '../platform/database/schema';
+import type { Lane } from './lane';
 
-/** Keeps the marketplace's card true after a round of calls. */
-export async function recordHealth(
-  context: Context,
-  connection: ConnectionRow,
-  failures: readonly MarketplaceFailure[],
-): Promise<void> {
-  if (connection.status === 'disconnected') return;
+/** Keeps the marketplace's card true after a round. One that made no call has learned nothing. */
+export async function recordHealth(context: Context, connection: ConnectionRow, lanes: readonly Lane[]): Promise<void> {
+  if (connection.status === 'disconnected' || !lanes.some(({ called }) => called)) return;
+  const failures = lanes.flatMap((lane) => lane.failures);
   const now = context.now();
   const revoked = failures.find(({ kind }) => kind === 'unauthorised');
   const trouble = revoked ?? failures.find(({ kind }) => kind === 'outage');
@@ -22,8 +19,10 @@ export async function recordHealth(
   if (unchanged && !trouble && connection.lastSyncAt && differenceInSeconds(now, connection.lastSyncAt) < 5) return;
 
   const pauseMs = Math.max(0, ...failures.map(({ retryAfterMs }) => retryAfterMs));
+  // Connecting again moves the last sync, and how the old credentials fared says nothing about the new.
+  const notReconnected = connection.lastSyncAt ? eq(connections.lastSyncAt, connection.lastSyncAt) : undefined;
   await context.transact(async (unit) => {
-    await unit.tx
+    const recorded = await unit.tx
       .update(connections)
       .set({
         status,
@@ -32,8 +31,10 @@ export async function recordHealth(
         ...(failures.length === 0 && connection.lastError && { failingSince: null }),
         ...(pauseMs > 0 && { reservedUntil: addMilliseconds(now, pauseMs) }),
       })
-      .where(and(eq(connections.id, connection.id), ne(connections.status, 'disconnected')));
-    if (revoked && connection.status !== 'error') await announceTrouble(unit, connection, revoked.message);
+      .where(and(eq(connections.id, connection.id), ne(connections.status, 'disconnected'), notReconnected))
+      .returning({ id: connections.id });
+    if (recorded.length > 0 && revoked && connection.status !== 'error')
+      await announceTrouble(unit, connection, revoked.message);
   });
   if (!unchanged || !connection.lastSyncAt) context.hints.send(connection.accountId, ['marketplaces']);
 }

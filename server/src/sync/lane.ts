@@ -10,17 +10,20 @@ export interface Lane {
   adapter: MarketplaceAdapter;
   /** Aborted on shutdown, or when the lease is lost. */
   signal: AbortSignal;
+  /** Whether this step has called the marketplace at all. */
+  called: boolean;
   /** What went wrong in this step's calls. */
   failures: MarketplaceFailure[];
 }
 
 export function openLane(context: Context, connection: ConnectionRow, signal: AbortSignal): Lane {
-  return { context, connection, signal, adapter: adapterFor(context, connection, signal), failures: [] };
+  return { context, connection, signal, adapter: adapterFor(context, connection, signal), called: false, failures: [] };
 }
 
 /** Makes calls to the marketplace, and answers with their failure if they had one. */
 export async function attempt(lane: Lane, calls: () => Promise<unknown>): Promise<MarketplaceFailure | undefined> {
   lane.signal.throwIfAborted();
+  lane.called = true;
   try {
     await calls();
     return undefined;

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { addSeconds } from 'date-fns';
 import type { Context } from '../platform/context';
@@ -79,13 +80,15 @@ export async function awaitLease({ db, now }: Context, connectionId: string): Pr
   throw conflict('conflict', 'The marketplace is still answering earlier calls. Try again in a minute.');
 }
 
-/** Keeps the lease while `work` runs, and aborts it if the lease cannot be renewed. */
+/** Keeps the lease while `work` runs. Its signal is aborted if the lease cannot be renewed, or by `stop`. */
 export async function whileLeased<Result>(
   { db }: Context,
   lease: Lease,
-  stop: AbortController,
-  work: () => Promise<Result>,
+  work: (signal: AbortSignal) => Promise<Result>,
+  stop = new AbortController(),
 ): Promise<Result> {
+  // Every call in a batch listens.
+  setMaxListeners(0, stop.signal);
   const setLease = (until: string): Promise<unknown[]> =>
     db.run(
       `update connections set lease_until = ${until} where id = $1 and lease_id = $2 and lease_until is not null returning id`,
@@ -100,7 +103,7 @@ export async function whileLeased<Result>(
     RENEW_MS,
   );
   try {
-    return await work();
+    return await work(stop.signal);
   } finally {
     clearInterval(renewal);
     await setLease('null');

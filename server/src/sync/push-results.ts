@@ -15,6 +15,7 @@ export interface Pushed {
   /** A publish or a delist leaves nothing owed, of any kind. */
   settlesAll?: boolean;
   republish?: boolean;
+  /** The marketplace's id for the event, if it is news. */
   externalEventId?: string;
 }
 
@@ -49,7 +50,7 @@ export async function recordPushes(
     if (restated.length > 0) await lockListings(tx, restated);
     await Promise.all([
       saveOffers(tx, updated),
-      tx.run('delete from push_requests where id = any($1::bigint[])', [settled.map(({ id }) => id)]),
+      tx.write('delete from push_requests where id = any($1::bigint[])', [settled.map(({ id }) => id)]),
       addRequests(
         tx,
         results.flatMap((result) => stillOwed(result, kind, now)),
@@ -85,8 +86,8 @@ function stillOwed(result: Pushed, kind: PushKind, now: Date): Parameters<typeof
   return result.republish ? [{ offerId, connectionId, kind: 'publish', attempts: 0, dueAt: now }] : [];
 }
 
-async function rememberEvent({ tx }: Unit, { due: { event, offer }, externalEventId }: Pushed): Promise<void> {
-  if (!externalEventId || externalEventId === event.externalIds[offer.marketplace]) return;
+async function rememberEvent({ tx }: Unit, { due: { listing, offer }, externalEventId }: Pushed): Promise<void> {
+  if (!externalEventId) return;
   const externalIds = sql`${events.externalIds} || ${JSON.stringify({ [offer.marketplace]: externalEventId })}::text::jsonb`;
-  await tx.update(events).set({ externalIds }).where(eq(events.id, event.id));
+  await tx.update(events).set({ externalIds }).where(eq(events.id, listing.eventId));
 }

@@ -1,24 +1,31 @@
 import { longestRun, runLength } from '@ticket-inventory/core';
-import type { MarketplaceFailure, Offer } from '../marketplaces';
-import type { OfferRow, PushKind } from '../platform/database/schema';
+import { inArray } from 'drizzle-orm';
+import type { OfferTerms } from '../marketplaces';
+import { events, type OfferRow, type PushKind } from '../platform/database/schema';
+import { found } from '../platform/http/refusals';
 import { isOnOffer, offeredEvent } from '../stock';
 import { type DueOffer, dueOffers } from './due-offers';
 import { attempt, type Lane } from './lane';
 import { pollOrders } from './polls';
 import { type Pushed, recordPushes } from './push-results';
 
+type Send = (due: DueOffer, terms: OfferTerms) => Promise<Pushed>;
+
 /** Sends one batch of a kind, with the values that the listings have now. */
 export async function pushOffers(lane: Lane, kind: PushKind): Promise<boolean> {
   // A publish can raise a count, so the sales that the marketplace has made come in first.
   const behind = kind === 'publish' ? await pollOrders(lane) : undefined;
-  const due = await dueOffers(lane, kind);
-  const results = await Promise.all(
-    due.map((item) =>
-      isOnOffer(item.listing, lane.connection.marketplace) ? push(lane, kind, item, behind) : delist(lane, item),
-    ),
-  );
-  await recordPushes(lane, kind, results);
-  return due.length === lane.adapter.concurrency;
+  const batch = await dueOffers(lane, kind);
+  const send = await SENDERS[kind](lane, batch);
+  const push = async (due: DueOffer): Promise<Pushed> => {
+    if (!isOnOffer(due.listing, lane.connection.marketplace)) return delist(lane, due);
+    if (kind !== 'publish' && !due.offer.listed) return { due, republish: true };
+    let pushed: Pushed = { due };
+    const failure = behind ?? (await attempt(lane, async () => (pushed = await send(due, termsOf(lane, due)))));
+    return failure ? { due, failure } : pushed;
+  };
+  await recordPushes(lane, kind, await Promise.all(batch.map(push)));
+  return batch.length === lane.adapter.concurrency;
 }
 
 export async function delist(lane: Lane, due: DueOffer): Promise<Pushed> {
@@ -30,60 +37,42 @@ export async function delist(lane: Lane, due: DueOffer): Promise<Pushed> {
     : { due, settlesAll: true, change: { listed: false, pushedQuantity: 0, pushedRun: null } };
 }
 
-async function push(
-  lane: Lane,
-  kind: PushKind,
-  due: DueOffer,
-  behind: MarketplaceFailure | undefined,
-): Promise<Pushed> {
-  if (kind !== 'publish' && !due.offer.listed) return { due, republish: true };
-  const { adapter } = lane;
-  const offer = offerOf(lane, due);
-  let pushed: Pushed = { due };
-  const send = async (): Promise<void> => {
-    if (kind === 'publish') {
-      const { externalId, externalEventId } = await adapter.publish(offer);
-      const change = {
-        externalId,
-        listed: true,
-        pushedPrice: offer.price,
-        pushedQuantity: offer.quantity,
-        pushedRun: offer.run,
-      };
-      pushed = { due, change, externalEventId, settlesAll: true };
-    } else if (kind === 'cut') {
-      const pushedQuantity = await adapter.lowerQuantity(offer);
-      pushed = { due, change: { pushedQuantity }, republish: adapter.seatsTogether && movedRun(due.offer, offer) };
-    } else {
-      await adapter.reprice(offer);
-      pushed = { due, change: { pushedPrice: offer.price } };
-    }
-  };
-  const failure = behind ?? (await attempt(lane, send));
-  return failure ? { due, failure } : pushed;
-}
+const SENDERS: Record<PushKind, (lane: Lane, batch: readonly DueOffer[]) => Send | Promise<Send>> = {
+  async publish({ adapter, connection, context }, batch) {
+    const eventIds = batch.map(({ listing }) => listing.eventId);
+    const rows = await context.db.select().from(events).where(inArray(events.id, eventIds));
+    const offered = new Map(rows.map((event) => [event.id, offeredEvent(event, connection.marketplace)]));
+    return async (due, terms) => {
+      const event = found(offered.get(due.listing.eventId), 'event');
+      const { externalId, externalEventId } = await adapter.publish({ ...terms, event });
+      const { price: pushedPrice, quantity: pushedQuantity, run: pushedRun } = terms;
+      const change = { externalId, listed: true, pushedPrice, pushedQuantity, pushedRun };
+      return { due, change, settlesAll: true, ...(externalEventId !== event.externalId && { externalEventId }) };
+    };
+  },
+  cut:
+    ({ adapter }) =>
+    async (due, terms) => {
+      const pushedQuantity = await adapter.lowerQuantity(terms);
+      return { due, change: { pushedQuantity }, republish: adapter.seatsTogether && movedRun(due.offer, terms) };
+    },
+  price:
+    ({ adapter }) =>
+    async (due, terms) => {
+      await adapter.reprice(terms);
+      return { due, change: { pushedPrice: terms.price } };
+    },
+};
 
-function offerOf({ adapter, connection }: Lane, { offer, listing, event }: DueOffer): Offer {
+function termsOf({ adapter }: Lane, { offer, listing }: DueOffer): OfferTerms {
   const { listingId, number, externalId } = offer;
   const { section, row, split, ticketType, price } = listing;
   const run = longestRun(listing.freeRuns);
   const quantity = adapter.seatsTogether && run ? runLength(run) : listing.quantityAvailable;
-  return {
-    listingId,
-    number,
-    externalId,
-    event: offeredEvent(event, connection.marketplace),
-    section,
-    row,
-    split,
-    ticketType,
-    price,
-    run,
-    quantity,
-  };
+  return { listingId, number, externalId, section, row, split, ticketType, price, run, quantity };
 }
 
 /** The longest run is now other seats, and offering them may raise the count, which a cut never does. */
-function movedRun({ pushedRun }: OfferRow, { run }: Offer): boolean {
+function movedRun({ pushedRun }: OfferRow, { run }: OfferTerms): boolean {
   return run !== null && pushedRun !== null && (run[0] < pushedRun[0] || run[1] > pushedRun[1]);
 }

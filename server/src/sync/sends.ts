@@ -1,34 +1,18 @@
-import { and, eq, sql } from 'drizzle-orm';
 import { deliveryOf } from '../fulfilment';
 import { orderRef } from '../marketplaces';
-import { recordOutcomes, type SendOutcome } from '../orders';
-import { prepared } from '../platform/database/prepared';
-import { type OrderRow, orders } from '../platform/database/schema';
+import { recordOutcomes, type SendOutcome, unsentOrders } from '../orders';
+import { anyId } from '../platform/database/prepared';
+import type { OrderRow } from '../platform/database/schema';
 import { attempt, type Lane } from './lane';
-
-const selectDue = prepared((db) =>
-  db
-    .select()
-    .from(orders)
-    .where(
-      and(eq(orders.connectionId, sql.placeholder('connectionId')), sql`${orders.sendAt} <= ${sql.placeholder('now')}`),
-    )
-    .orderBy(orders.sendAt)
-    .limit(sql.placeholder('limit')),
-);
 
 const MARK_UNANSWERED = `
   update orders set delivery_unanswered = true
-  where id = any(array(select id from orders where id = any($1::uuid[]) order by id for no key update))`;
+  where id = any(array(select id from orders where id = ${anyId('$1')} order by id for no key update))`;
 
 /** Hands a batch of waiting accepts, rejects and deliveries to the marketplace. */
 export async function sendOrders(lane: Lane): Promise<boolean> {
   const { context, connection, adapter } = lane;
-  const due = await selectDue(context.db, {
-    connectionId: connection.id,
-    now: context.now().toISOString(),
-    limit: adapter.concurrency,
-  });
+  const due = await unsentOrders(context.db, connection.id, context.now(), adapter.concurrency);
   // Stored before anything goes out, so that after a crash the delivery is read back and not sent twice.
   const delivering = due.filter(({ deliveryStatus }) => deliveryStatus === 'sending').map(({ id }) => id);
   if (delivering.length > 0) await context.db.run(MARK_UNANSWERED, [delivering]);

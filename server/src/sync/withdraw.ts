@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { type ConnectionRow, offers } from '../platform/database/schema';
@@ -23,11 +22,9 @@ export async function withdrawFrom<Result>(
   finish: (delisted: boolean) => Promise<Result>,
 ): Promise<Result> {
   const { db, now } = context;
-  const stop = new AbortController();
-  setMaxListeners(0, stop.signal);
-  return whileLeased(context, await awaitLease(context, connection.id), stop, async () => {
+  return whileLeased(context, await awaitLease(context, connection.id), async (signal) => {
     await db.run(REQUEST_CUTS, [connection.id, now().toISOString()]);
-    const lane = openLane(context, connection, stop.signal);
+    const lane = openLane(context, connection, signal);
     let reachable = true;
     while (reachable) {
       const due = await dueOffers(lane, 'cut');

@@ -1,10 +1,7 @@
-import { setMaxListeners } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
-import { eq, sql } from 'drizzle-orm';
+import { readConnection } from '../marketplaces';
 import type { Context } from '../platform/context';
-import type { Db } from '../platform/database/database';
-import { prepared } from '../platform/database/prepared';
-import { type ConnectionRow, connections } from '../platform/database/schema';
+import { connections } from '../platform/database/schema';
 import type { Stop } from '../platform/feature';
 import { recordHealth } from './health';
 import { type Lane, openLane } from './lane';
@@ -41,8 +38,7 @@ export async function startWorkers(context: Context): Promise<Stop> {
   const startDue = async (accountIds?: string[]): Promise<void> => {
     for (const lease of await leaseDueConnections(context, accountIds)) {
       const stop = new AbortController();
-      setMaxListeners(0, stop.signal);
-      const worker = whileLeased(context, lease, stop, () => workThrough(context, lease, stop.signal, () => stopping))
+      const worker = whileLeased(context, lease, (signal) => workThrough(context, lease, signal, () => stopping), stop)
         .then(
           () => wake(lease.accountId),
           (error: unknown) => void (stop.signal.aborted || report(error)),
@@ -84,26 +80,15 @@ async function workThrough(
       readConnection(context.db, lease.connectionId),
     ]);
     if (!connection || steps.length === 0) return;
-    const failures = [];
+    const lanes: Lane[] = [];
     let more = false;
     for (const step of steps) {
       const lane = openLane(context, connection, signal);
+      lanes.push(lane);
       more = (await RUN[step](lane)) || more;
-      failures.push(...lane.failures);
-      if (failures.some(({ retryAfterMs }) => retryAfterMs > 0)) break;
+      if (lane.failures.some(({ retryAfterMs }) => retryAfterMs > 0)) break;
     }
-    await recordHealth(context, connection, failures);
+    await recordHealth(context, connection, lanes);
     if (!more) await setTimeout(GATHER_MS);
   }
-}
-
-const selectConnection = prepared((db) =>
-  db
-    .select()
-    .from(connections)
-    .where(eq(connections.id, sql.placeholder('id'))),
-);
-
-async function readConnection(db: Db, id: string): Promise<ConnectionRow | undefined> {
-  return (await selectConnection(db, { id }))[0];
 }

@@ -2,7 +2,7 @@ import type { TicketType } from '@ticket-inventory/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { events, listings } from '../../platform/database/schema';
-import type { Offer, OfferRef, Published } from '../adapter';
+import type { Offer, OfferRef, OfferTerms, Published } from '../adapter';
 import type { RemoteApi } from '../remote/api';
 import { dollarNumber, remoteId } from '../remote/fields';
 import { seatNumbers } from '../remote/seat-numbers';
@@ -42,7 +42,7 @@ export async function publish({ api, officeId }: Office, offer: Offer): Promise<
   return { externalId: (await api.read(created, 'POST', '/inventory', { body: { inventory } })).inventory.id };
 }
 
-export async function lowerQuantity(office: Office, offer: Offer): Promise<number> {
+export async function lowerQuantity(office: Office, offer: OfferTerms): Promise<number> {
   const { api } = office;
   const { externalId, quantity } = offer;
   const theirs = externalId ? await api.find(counted, `/listings/${externalId}`) : null;
@@ -53,7 +53,7 @@ export async function lowerQuantity(office: Office, offer: Offer): Promise<numbe
   return 0;
 }
 
-export async function reprice({ api }: Office, { externalId, price }: Offer): Promise<void> {
+export async function reprice({ api }: Office, { externalId, price }: OfferTerms): Promise<void> {
   if (externalId && (await change(api, externalId, { price: dollarNumber(price) }))) return;
   throw api.refusal('no longer has this listing. Pause and resume it to list it again.');
 }
@@ -89,7 +89,7 @@ async function remove(api: RemoteApi, id: string): Promise<boolean> {
 }
 
 /** Its splits are a list of quantities, so they are sent again whenever the quantity changes. */
-function stockOf({ quantity, run, split }: Offer): object {
+function stockOf({ quantity, run, split }: OfferTerms): object {
   const pairs = seatNumbers([1, quantity]).filter((count) => count % 2 === 0);
   const sizes = split === 'pairs' && pairs.length > 0 ? pairs : [quantity];
   return {

@@ -1,6 +1,6 @@
 import type { Split, TicketType } from '@ticket-inventory/core';
 import { z } from 'zod';
-import type { Offer, OfferRef, Published } from '../adapter';
+import type { Offer, OfferRef, OfferTerms, Published } from '../adapter';
 import type { RemoteApi } from '../remote/api';
 import { bareName, dollarNumber, lenient, remoteId, remoteText } from '../remote/fields';
 import { venueStart } from '../remote/venue-time';
@@ -42,7 +42,7 @@ export async function publish(api: RemoteApi, offer: Offer): Promise<Published> 
   throw api.refusal('will not sell these tickets unless they are uploaded first. List them on its site.');
 }
 
-export async function lowerQuantity(api: RemoteApi, offer: Offer): Promise<number> {
+export async function lowerQuantity(api: RemoteApi, offer: OfferTerms): Promise<number> {
   const theirs = (await api.find(counted, pathOf(offer)))?.number_of_tickets ?? 0;
   if (theirs < offer.quantity) return theirs;
   if (offer.quantity === 0) {
@@ -55,7 +55,7 @@ export async function lowerQuantity(api: RemoteApi, offer: Offer): Promise<numbe
   return offer.quantity;
 }
 
-export async function reprice(api: RemoteApi, offer: Offer): Promise<void> {
+export async function reprice(api: RemoteApi, offer: OfferTerms): Promise<void> {
   const changed = await api.callIfThere('PATCH', pathOf(offer), { body: { ticket_price: priceOf(offer) } });
   if (!changed) throw api.refusal('no longer has this listing. Pause and resume it to list it again.');
 }
@@ -78,10 +78,10 @@ function pathOf({ listingId }: OfferRef): string {
   return `/externalsellerlistings/${listingId}`;
 }
 
-function seatingOf({ section, row, run }: Offer): object {
+function seatingOf({ section, row, run }: OfferTerms): object {
   return { section, row: row || undefined, ...(run && { seat_from: String(run[0]), seat_to: String(run[1]) }) };
 }
 
-function priceOf({ price }: Offer): object {
+function priceOf({ price }: OfferTerms): object {
   return { amount: dollarNumber(price), currency_code: 'USD' };
 }

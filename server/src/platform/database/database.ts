@@ -9,6 +9,11 @@ interface RowsResult extends PgQueryResultHKT {
 export type Db = Omit<PgDatabase<RowsResult>, 'transaction'> & {
   /** Runs a fixed SQL text, which PostgreSQL plans once for each connection. */
   run<Row>(text: string, values?: readonly unknown[]): Promise<Row[]>;
+  /**
+   * `run`, for a write whose rows nobody reads. In a transaction it need not wait for the database: later statements
+   * still see the write, and its failure fails the commit.
+   */
+  write(text: string, values: readonly (string | null | readonly (string | number)[])[]): Promise<unknown>;
 };
 
 /** What the embedded database and PostgreSQL both provide. */

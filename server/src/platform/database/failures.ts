@@ -12,6 +12,11 @@ export function isMissingParent(error: unknown): boolean {
   return driverFailure(error).code === '23503';
 }
 
+/** The statement was not run, because an earlier one in its transaction had failed. */
+export function isAfterFailure(error: unknown): boolean {
+  return driverFailure(error).code === '25P02';
+}
+
 export function isDeadlock(error: unknown): boolean {
   return driverFailure(error).code === '40P01';
 }

@@ -1,10 +1,10 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { type Database, type Db, DRIZZLE_OPTIONS, SESSION_SETTINGS } from './database';
+import { type Database, SESSION_SETTINGS } from './database';
 import { migrationsFolder } from './migrations-folder';
 import { listenForever } from './postgres-listener';
-import { statementName } from './prepared';
+import { dbOver, Session } from './postgres-session';
 
 const POOL_SIZE = 20;
 const MIGRATION_LOCK = 7_100_001;
@@ -18,29 +18,17 @@ export async function connectPostgres(connectionString: string, onError: (error:
     client.on('error', onError);
     client.query(SESSION_SETTINGS).catch(onError);
   });
-  const perClient = new WeakMap<pg.PoolClient, Db>();
+  const sessions = new WeakMap<pg.PoolClient, Session>();
   const stopListening: (() => Promise<void>)[] = [];
 
   return {
-    db: dbOver(pool),
+    db: dbOver((query, values) => pool.query(query, values)),
     jobOptions: { connectionString, max: 4 },
     async transaction(work) {
       const client = await pool.connect();
-      const tx = perClient.get(client) ?? dbOver(client);
-      perClient.set(client, tx);
-      try {
-        const [, result] = await Promise.all([client.query('begin'), work(tx)]);
-        const { command } = await client.query('commit');
-        if (command !== 'COMMIT') throw new Error('A statement failed unnoticed, so the transaction was rolled back.');
-        client.release();
-        return result;
-      } catch (error) {
-        await client.query('rollback').then(
-          () => client.release(),
-          (broken: Error) => client.release(broken),
-        );
-        throw error;
-      }
+      const session = sessions.get(client) ?? new Session(client);
+      sessions.set(client, session);
+      return session.transaction(work);
     },
     async listen(channel, onMessage, onGap) {
       stopListening.push(await listenForever({ connectionString, channel, onMessage, onGap }));
@@ -50,12 +38,6 @@ export async function connectPostgres(connectionString: string, onError: (error:
       await pool.end();
     },
   };
-}
-
-function dbOver(client: pg.Pool | pg.PoolClient): Db {
-  const run = async (text: string, values: readonly unknown[] = []) =>
-    (await client.query({ name: statementName(text), text, values: [...values] })).rows;
-  return Object.assign(drizzle(client, DRIZZLE_OPTIONS), { run }) as unknown as Db;
 }
 
 /** Processes that start together take turns, and the lock ends with the connection. */

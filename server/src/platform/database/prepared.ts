@@ -14,6 +14,14 @@ export function statementName(text: string): string {
 }
 
 /**
+ * SQL for "one of these ids", given the parameter that holds them. With a bare `any($1)` PostgreSQL would see how few
+ * they are, and plan the statement afresh for every call.
+ */
+export function anyId(parameter: `$${number}`): string {
+  return `any(array(select unnest(${parameter}::uuid[])))`;
+}
+
+/**
  * For queries on a hot path: Drizzle builds the SQL and PostgreSQL plans it once for each connection, not each call.
  * The query takes its values through `sql.placeholder`.
  */

@@ -1,30 +1,29 @@
 import { createHash } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import DataLoader from 'dataloader';
 import type { Db } from '../database/database';
-import { prepared } from '../database/prepared';
-import { members, sessions } from '../database/schema';
 import type { Actor } from './handlers';
 
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
-const selectActor = prepared((db) =>
-  db
-    .select({
-      accountId: members.accountId,
-      memberId: members.id,
-      name: members.name,
-      role: members.role,
-      tokenHash: sessions.tokenHash,
-    })
-    .from(sessions)
-    .innerJoin(members, eq(members.id, sessions.memberId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
-);
+const SELECT_ACTORS = `
+  select account_id as "accountId", members.id as "memberId", name, role, token_hash as "tokenHash"
+  from sessions join members on members.id = sessions.member_id
+  where token_hash = any(array(select unnest($1::text[])))`;
 
-/** Asks the database every time, so that an ended session ends in every process at once. */
-export async function actorFor(db: Db, token: string): Promise<Actor | undefined> {
-  const [actor] = await selectActor(db, { tokenHash: hashToken(token) });
-  return actor;
+/**
+ * Asks the database for every call, so that an ended session ends in every process at once. Calls that arrive in the
+ * same turn of the event loop share one query.
+ */
+export function authenticator(db: Db): (token: string) => Promise<Actor | undefined> {
+  const loader = new DataLoader(
+    async (hashes: readonly string[]) => {
+      const actors = await db.run<Actor>(SELECT_ACTORS, [hashes]);
+      const byHash = new Map(actors.map((actor) => [actor.tokenHash, actor]));
+      return hashes.map((hash) => byHash.get(hash));
+    },
+    { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
+  );
+  return (token) => loader.load(hashToken(token));
 }

@@ -1,10 +1,10 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { MAX_AIRBILL_BYTES, SERVER_TIME_HEADER } from '@ticket-inventory/core';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Clock } from '../context';
 import type { Settings } from '../settings';
 import { answerFailure } from './answer-failure';
@@ -13,6 +13,20 @@ import { notFound } from './refusals';
 import { serveWebApp } from './web-app';
 
 const MAX_JSON_BYTES = 1024 * 1024;
+
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      'script-src': ["'self'", "'wasm-unsafe-eval'"],
+      'img-src': ["'self'", 'blob:', 'data:'],
+      'connect-src': ["'self'", 'blob:', 'data:'],
+      'font-src': ["'self'"],
+      'style-src': ["'self'", "'unsafe-inline'"],
+      // TLS ends at the operator's proxy, and a phone on the local network has none.
+      'upgrade-insecure-requests': null,
+    },
+  },
+});
 
 /** The HTTP server with its limits, headers and error format, and no API routes yet. */
 export async function createApp(settings: Settings, now: Clock): Promise<FastifyInstance> {
@@ -32,9 +46,9 @@ export async function createApp(settings: Settings, now: Clock): Promise<Fastify
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler((request, reply) => answerFailure(notFound('address'), request, reply));
-  app.addHook('onRequest', (_, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     void reply.header(SERVER_TIME_HEADER, now().getTime()).header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
   // Many clients name JSON on a call that has no body.
@@ -43,19 +57,6 @@ export async function createApp(settings: Settings, now: Clock): Promise<Fastify
     text === '' ? done(null) : parseJson(request, text, done),
   );
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        'script-src': ["'self'", "'wasm-unsafe-eval'"],
-        'img-src': ["'self'", 'blob:', 'data:'],
-        'connect-src': ["'self'", 'blob:', 'data:'],
-        'font-src': ["'self'"],
-        'style-src': ["'self'", "'unsafe-inline'"],
-        // TLS ends at the operator's proxy, and a phone on the local network has none.
-        'upgrade-insecure-requests': null,
-      },
-    },
-  });
   await app.register(rateLimit, { global: false });
   await app.register(multipart, { limits: { files: 1, fileSize: MAX_AIRBILL_BYTES, fields: 10, fieldSize: 4096 } });
   await app.register(swagger, {

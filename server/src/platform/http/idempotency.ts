@@ -46,23 +46,19 @@ export async function runOnce(
   }
 }
 
-// Selecting the member stores nothing for the call that deleted them.
+// Selecting the member stores nothing for the call that deleted them. A key still in use gets a null hash, which the
+// table refuses, so the statement can go out together with the commit.
 const STORE_ANSWER = `
-  with member as (select id from members where id = $1), stored as (
-    insert into idempotency_keys (member_id, key, request_hash, sealed_answer, expires_at)
-    select id, $2, $3, $4, $5 from member
-    on conflict (member_id, key) do update
-      set request_hash = $3, sealed_answer = $4, expires_at = $5 where idempotency_keys.expires_at <= $6
-    returning 1
-  )
-  select 1 from member where not exists (select from stored)`;
+  insert into idempotency_keys (member_id, key, request_hash, sealed_answer, expires_at)
+  select id, $2, $3, $4, $5 from members where id = $1
+  on conflict (member_id, key) do update
+    set request_hash = case when idempotency_keys.expires_at <= $6 then $3 end, sealed_answer = $4, expires_at = $5`;
 
 async function storeAnswer({ tx, now, secrets }: Unit, attempt: Attempt, answer: unknown): Promise<void> {
   const { memberId, key, requestHash } = attempt;
   const sealedAnswer = secrets.seal(JSON.stringify(answer));
   const expiresAt = addDays(now, KEPT_DAYS).toISOString();
-  const taken = await tx.run(STORE_ANSWER, [memberId, key, requestHash, sealedAnswer, expiresAt, now.toISOString()]);
-  if (taken.length > 0) throw new Error('This Idempotency-Key already has an answer.');
+  await tx.write(STORE_ANSWER, [memberId, key, requestHash, sealedAnswer, expiresAt, now.toISOString()]);
 }
 
 async function storedAnswer({ db, now, secrets }: Context, attempt: Attempt): Promise<{ answer: unknown } | undefined> {

@@ -1,7 +1,7 @@
 import { type CallName, type Endpoint, endpointFor, endpoints, failureBody } from '@ticket-inventory/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
-import { actorFor } from './authenticate';
+import { authenticator } from './authenticate';
 import type { Actor, Download, Handlers } from './handlers';
 import { type Commit, runOnce } from './idempotency';
 import { anonymousLimits } from './rate-limits';
@@ -15,6 +15,7 @@ type AnyHandler = (call: Input & { context: Context; actor: Actor | undefined; c
 /** One route for each endpoint of the contract, which also decides who may call it and what it accepts. */
 export function registerRoutes(app: FastifyInstance, context: Context, handlers: Partial<Handlers>): void {
   const limit = anonymousLimits(app);
+  const actorFor = authenticator(context.db);
   const actors = new WeakMap<FastifyRequest, Actor>();
 
   for (const name of Object.keys(endpoints) as CallName[]) {
@@ -30,7 +31,7 @@ export function registerRoutes(app: FastifyInstance, context: Context, handlers:
         if (!context.settings.simulator && needsSimulator(name, endpoint)) throw notFound('address');
         if (endpoint.access === 'public') return limit(name, request);
         const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-        const actor = token && (await actorFor(context.db, token));
+        const actor = token && (await actorFor(token));
         if (!actor) {
           await limit(name, request);
           throw notSignedIn();
