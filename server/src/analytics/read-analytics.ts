@@ -2,7 +2,7 @@ import { type Analytics, cents, moneyText, type Parsed, sumCents } from '@ticket
 import { secondsInDay } from 'date-fns/constants';
 import type { Db } from '../platform/database/database';
 import { periodOf } from './period';
-import { type Sales, salesByEvent, salesByMarketplace, stillUnsold } from './sales-queries';
+import { type Sales, salesIn, stillUnsold } from './sales-queries';
 
 export async function readAnalytics(
   db: Db,
@@ -10,21 +10,35 @@ export async function readAnalytics(
   range: Parsed<'readAnalytics', 'query'>,
 ): Promise<Analytics> {
   const period = periodOf(range);
-  const [marketplaces, events, unsold] = await Promise.all([
-    salesByMarketplace(db, accountId, period),
-    salesByEvent(db, accountId, period),
-    stillUnsold(db, accountId, period),
-  ]);
-  const totals = totalsOf(marketplaces);
-  const ticketSeconds = marketplaces.reduce((sum, group) => sum + group.ticketSeconds, 0);
+  const [sales, unsold] = await Promise.all([salesIn(db, accountId, period), stillUnsold(db, accountId, period)]);
+  const totals = totalsOf(sales);
+  const ticketSeconds = sales.reduce((sum, group) => sum + group.ticketSeconds, 0);
   return {
     ...totals,
     sellThroughPercent: toOneDecimal(100 * totals.ticketsSold, totals.ticketsSold + unsold),
     averageDaysToSell: toOneDecimal(ticketSeconds / secondsInDay, totals.ticketsSold),
-    simulated: marketplaces.some(({ simulated }) => simulated),
-    byMarketplace: marketplaces.map((sales) => ({ marketplace: sales.marketplace, ...totalsOf([sales]) })),
-    byEvent: events.map((sales) => ({ eventId: sales.eventId, name: sales.name, ...totalsOf([sales]) })),
+    simulated: sales.some(({ simulated }) => simulated),
+    byMarketplace: ranked(sales, 'marketplace').map((own) => ({ marketplace: own[0].marketplace, ...totalsOf(own) })),
+    byEvent: ranked(sales, 'eventId').map((own) => ({
+      eventId: own[0].eventId,
+      name: own[0].eventName,
+      ...totalsOf(own),
+    })),
   };
+}
+
+/** The sales in groups that share a key, highest revenue first. */
+function ranked(sales: readonly Sales[], key: 'marketplace' | 'eventId'): [Sales, ...Sales[]][] {
+  const groups = new Map<string, [Sales, ...Sales[]]>();
+  for (const each of sales) {
+    const group = groups.get(each[key]);
+    if (group) group.push(each);
+    else groups.set(each[key], [each]);
+  }
+  return [...groups.values()]
+    .map((own) => ({ own, revenue: sumCents(own.map(({ revenue }) => revenue)) }))
+    .sort((a, b) => b.revenue - a.revenue || (a.own[0][key] < b.own[0][key] ? -1 : 1))
+    .map(({ own }) => own);
 }
 
 function totalsOf(groups: readonly Sales[]): Pick<Analytics, 'revenue' | 'profit' | 'ticketsSold'> {

@@ -1,55 +1,39 @@
 import { type Cents, type Marketplace, SOLD_STATES } from '@ticket-inventory/core';
-import { and, desc, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../platform/database/database';
 import { events, listings, orders } from '../platform/database/schema';
 import type { Period } from './period';
 
+/** What one event sold on one marketplace. */
 export interface Sales {
+  marketplace: Marketplace;
+  eventId: string;
+  eventName: string;
   revenue: Cents;
   cost: Cents;
   ticketsSold: number;
-}
-
-interface MarketplaceSales extends Sales {
-  marketplace: Marketplace;
   /** The seconds from listing to order, added up over every ticket. */
   ticketSeconds: number;
   simulated: boolean;
 }
 
-const SALES = {
-  revenue: sql`sum(${orders.payoutExpected})`.mapWith(orders.payoutExpected),
-  cost: sql`sum(${orders.costEach} * ${orders.quantity})`.mapWith(orders.costEach),
-  ticketsSold: sql`sum(${orders.quantity})`.mapWith(Number),
-};
-
-export function salesByMarketplace(db: Db, accountId: string, period: Period): Promise<MarketplaceSales[]> {
+export function salesIn(db: Db, accountId: string, period: Period): Promise<Sales[]> {
   const secondsToSell = sql`greatest(date_part('epoch', ${orders.createdAt} - ${orders.listedAt}), 0)`;
+  const eventName = db.select({ name: events.name }).from(events).where(eq(events.id, orders.eventId));
   return db
     .select({
-      ...SALES,
       marketplace: orders.marketplace,
+      eventId: orders.eventId,
+      eventName: sql<string>`${eventName}`,
+      revenue: sql`sum(${orders.payoutExpected})`.mapWith(orders.payoutExpected),
+      cost: sql`sum(${orders.costEach} * ${orders.quantity})`.mapWith(orders.costEach),
+      ticketsSold: sql`sum(${orders.quantity})`.mapWith(Number),
       ticketSeconds: sql`sum(${secondsToSell} * ${orders.quantity})`.mapWith(Number),
       simulated: sql<boolean>`bool_or(${orders.simulated})`,
     })
     .from(orders)
     .where(soldIn(accountId, period))
-    .groupBy(orders.marketplace)
-    .orderBy(desc(SALES.revenue), orders.marketplace);
-}
-
-export function salesByEvent(
-  db: Db,
-  accountId: string,
-  period: Period,
-): Promise<(Sales & { eventId: string; name: string })[]> {
-  const name = db.select({ name: events.name }).from(events).where(eq(events.id, orders.eventId));
-  return db
-    .select({ ...SALES, eventId: orders.eventId, name: sql<string>`${name}` })
-    .from(orders)
-    .where(soldIn(accountId, period))
-    .groupBy(orders.eventId)
-    .orderBy(desc(SALES.revenue), orders.eventId);
+    .groupBy(orders.eventId, orders.marketplace);
 }
 
 function soldIn(accountId: string, { start, end }: Period): SQL | undefined {
