@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { followChanges } from '@/services/changeHints';
 import { watchConnectivity } from '@/services/connectivity';
 import { deviceNotifications } from '@/services/device/notifications';
+import { keepInventoryCopied } from '@/services/inventoryCopy/refresh';
 import { syncPush } from '@/services/push';
 import { keepCacheStored } from '@/services/queries/storedCache';
 import { noteProfile } from '@/services/session';
@@ -17,6 +18,9 @@ export function useSessionServices({ token, member }: Session): void {
   useEffect(() => watchConnectivity(), []);
   useEffect(() => followChanges(token), [token]);
   useEffect(() => keepCacheStored(member.userId), [member.userId]);
+  useEffect(() => keepInventoryCopied(member.userId), [member.userId]);
+  // Offline, a listing's card and form need to know which marketplaces are connected, and which simulated.
+  useRead('listMarketplaces', {});
   useEffect(() => deviceNotifications.onOpened((data) => router.navigate(subjectOf(data))), []);
   useEffect(() => {
     void syncPush();

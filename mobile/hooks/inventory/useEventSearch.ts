@@ -2,8 +2,9 @@ import { useDebounce } from 'use-debounce';
 import type { ChosenEvent } from '@/services/editQueue';
 import { unsentEvents } from '@/services/editQueue/overlay';
 import { mentions } from '@/utils/listingFilters';
-import { usePages, useRead } from '../useRead';
+import { useRead } from '../useRead';
 import { useUnsentEdits } from '../useUnsentEdits';
+import { useKnownListings } from './useKnownListings';
 
 export const SEARCH_DELAY_MS = 250;
 
@@ -12,7 +13,7 @@ export function useEventSearch(search: string): { events: ChosenEvent[]; loading
   const [q] = useDebounce(search.trim(), SEARCH_DELAY_MS);
   const found = useRead('listEvents', { query: { q: q || undefined } }, { keepPrevious: true });
   const cached = useRead('listEvents', { query: {} }).data?.items ?? [];
-  const listed = usePages('listListings', { query: {} }, { enabled: false }).data?.map((row) => row.event) ?? [];
+  const listed = useKnownListings(found.error)?.items.map((row) => row.event) ?? [];
   const unsent = unsentEvents(useUnsentEdits().edits);
 
   const local = [...unsent, ...(found.error ? [...cached, ...listed] : [])];

@@ -69,7 +69,8 @@ function show(call: 'createListing' | 'editListing' | 'deleteListing', answer: L
     const known = list.pages.some((page) => page.items.some((row) => row.id === saved.id));
     const added = call === 'createListing' && unfiltered && !known ? [saved] : [];
     const pages = list.pages.map((page, index) => ({ ...page, items: [...(index ? [] : added), ...mend(page.items)] }));
-    queryClient.setQueryData(key, { ...list, pages });
+    // Its other rows are no newer than they were.
+    queryClient.setQueryData(key, { ...list, pages }, { updatedAt: queryClient.getQueryState(key)?.dataUpdatedAt });
   }
   absorbWrite(call, answer);
   return saved;

@@ -2,7 +2,7 @@ import type { InfiniteData, Query } from '@tanstack/react-query';
 import type { CallName } from '@ticket-inventory/core';
 import type { CallKey } from './client';
 
-/** Android gives an app 6 MB of AsyncStorage, and unsent edits need their share. */
+/** Android gives an app 6 MB of AsyncStorage, and the inventory's copy and unsent edits need their share. */
 export const CACHE_BUDGET_BYTES = 2_000_000;
 /** Android cannot read back a row much past 2 MB. */
 const ENTRY_LIMIT_BYTES = 1_000_000;
@@ -28,6 +28,8 @@ export interface CacheEntry {
   key: CallKey;
   page: number;
   cursor?: unknown;
+  /** On a listing, and on the first page of a list of them, to be weighed against the inventory's copy. */
+  loadedAt?: number;
   data: unknown;
 }
 
@@ -62,14 +64,21 @@ function filtersOf([, input]: CallKey): { state?: string; view?: string; q?: str
 
 function isKept({ queryKey, state }: Query): boolean {
   const key = queryKey as CallKey;
-  return state.data !== undefined && KEPT_CALLS.includes(key[0]) && !filtersOf(key).q;
+  return state.data !== undefined && KEPT_CALLS.includes(key[0]) && key[2] !== 'local' && !filtersOf(key).q;
 }
 
 function entriesOf({ queryKey, state }: Query): CacheEntry[] {
   const key = queryKey as CallKey;
-  if (key[2] !== 'paged') return [{ key, page: 0, data: state.data }];
+  const loadedAt = key[0] === 'listListings' || key[0] === 'readListing' ? state.dataUpdatedAt : undefined;
+  if (key[2] !== 'paged') return [{ key, page: 0, loadedAt, data: state.data }];
   const { pages, pageParams } = state.data as InfiniteData<unknown>;
-  return pages.map((data, page) => ({ key, page, cursor: pageParams[page], data }));
+  return pages.map((data, page) => ({
+    key,
+    page,
+    cursor: pageParams[page],
+    loadedAt: page ? undefined : loadedAt,
+    data,
+  }));
 }
 
 /** Every list's first page comes before any list's second, so that one long list cannot crowd out the others. */

@@ -10,7 +10,8 @@ export const queryClient = new QueryClient({
   },
 });
 
-export type CallKey = readonly [name: CallName, input: object, paged?: 'paged'];
+/** A `local` answer is worked out on this device, and only shares its call's topics. */
+export type CallKey = readonly [name: CallName, input: object, kind?: 'paged' | 'local'];
 export type ItemOf<Name extends CallName> = CallAnswer<Name> extends Page<infer Item> ? Item : never;
 
 /** The topics that a read depends on, by the first segment of its path. */
@@ -50,17 +51,25 @@ export function absorbWrite(name: CallName, answer: unknown): void {
   void refreshTopics(endpoint.changes ?? []);
 }
 
-/** A row that some list has already loaded, to show while its own record loads or cannot be reached. */
-export function findListed<Name extends CallName>(name: Name, id: string): ItemOf<Name> | undefined {
-  type Rows = Page<ItemOf<Name> & { id: string }>;
+/** The server's cached answers to one call, whatever its input, latest first. */
+export function loadedAnswers(name: CallName): { at: number; data: unknown }[] {
   return queryClient
     .getQueryCache()
     .findAll({ queryKey: [name] })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(({ state }) => {
-      const data = state.data as Rows | InfiniteData<Rows> | undefined;
-      return data && 'pages' in data ? data.pages : (data ?? []);
-    })
-    .flatMap((page) => page.items)
+    .filter(({ queryKey, state }) => queryKey[2] !== 'local' && state.data !== undefined)
+    .map(({ state }) => ({ at: state.dataUpdatedAt, data: state.data }))
+    .sort((a, b) => b.at - a.at);
+}
+
+/** The rows of a list's cached answer, which is one page or many. */
+export function rowsOf<Row>(answer: unknown): Row[] {
+  const list = answer as Page<Row> | InfiniteData<Page<Row>>;
+  return 'pages' in list ? list.pages.flatMap((page) => page.items) : list.items;
+}
+
+/** A row that some list has already loaded, to show while its own record loads or cannot be reached. */
+export function findListed<Name extends CallName>(name: Name, id: string): ItemOf<Name> | undefined {
+  return loadedAnswers(name)
+    .flatMap(({ data }) => rowsOf<ItemOf<Name> & { id: string }>(data))
     .find((item) => item.id === id);
 }

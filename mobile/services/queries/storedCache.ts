@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InfiniteData } from '@tanstack/react-query';
+import { eraseCopy } from '../inventoryCopy/storage';
 import { chooseEntries, type CacheEntry } from './cacheEntries';
 import { queryClient } from './client';
 
@@ -22,11 +23,13 @@ export async function restoreCache(userId: string): Promise<void> {
     .filter(([key]) => key.startsWith(prefixFor(userId)))
     .map(([, text]) => JSON.parse(String(text)) as CacheEntry)
     .sort((a, b) => a.page - b.page);
-  for (const { key, cursor, data } of entries) {
+  for (const { key, cursor, loadedAt, data } of entries) {
     const { pages = [], pageParams = [] } = queryClient.getQueryData<InfiniteData<unknown>>(key) ?? {};
     const paged = { pages: [...pages, data], pageParams: [...pageParams, cursor] };
-    queryClient.setQueryData(key, key[2] === 'paged' ? paged : data, { updatedAt: 1 });
+    const updatedAt = loadedAt ?? queryClient.getQueryState(key)?.dataUpdatedAt ?? 1;
+    queryClient.setQueryData(key, key[2] === 'paged' ? paged : data, { updatedAt });
   }
+  await queryClient.invalidateQueries();
 }
 
 /** Writes the entries that changed since the last save, and removes those that no longer fit. */
@@ -65,5 +68,5 @@ export function keepCacheStored(userId: string): () => void {
 export async function clearCache(): Promise<void> {
   queryClient.clear();
   stored = new Map();
-  await AsyncStorage.multiRemove(await storedKeys(ROOT));
+  await Promise.all([AsyncStorage.multiRemove(await storedKeys(ROOT)), eraseCopy()]);
 }
