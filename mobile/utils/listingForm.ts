@@ -70,6 +70,9 @@ export function readListingForm(
   for (const field of values.generalAdmission ? [] : (['seatFrom', 'seatTo'] as const)) {
     if (input[field] === null) problems[field] = t('stock.form.seatMissing');
   }
+  for (const field of ['costEach', 'price', 'floor'] as const) {
+    if (values[field].trim() === '') problems[field] = t('stock.form.amountMissing');
+  }
   if (!data || Object.keys(problems).length > 0) return { problems };
 
   const fields: ListingFields = {

@@ -64,5 +64,5 @@ function MemberRow({ member, onRemove }: { member: Member; onRemove: () => void 
         onPress={onRemove}
       />
     );
-  return <Row title={member.name} hint={member.email} trailing={trailing} />;
+  return <Row title={member.name} hint={member.email} hintOnOneLine trailing={trailing} />;
 }

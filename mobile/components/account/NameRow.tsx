@@ -18,6 +18,7 @@ export function NameRow(): ReactElement {
         icon="person-outline"
         title={member.name}
         hint={member.email}
+        hintOnOneLine
         trailing={<IconButton icon="create-outline" label={t('account.you.rename')} onPress={() => setOpen(true)} />}
       />
       <Sheet

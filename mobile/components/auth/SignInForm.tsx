@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInInput } from '@ticket-inventory/core';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, FailureNotice, Notice, Text } from '@/components/ui';
 import { useEntry } from '@/hooks/useSessionActions';
 import { t } from '@/i18n';
 import { farewell } from '@/services/state';
-import { bindField, showRefusal } from '@/utils/forms';
+import { showRefusal } from '@/utils/forms';
 import { useStore } from '@/utils/store';
-import { EmailField, PasswordField } from './CredentialFields';
+import { CredentialFields } from './CredentialFields';
 
 export function SignInForm(): ReactElement {
   const form = useForm({ resolver: zodResolver(signInInput), defaultValues: { email: '', password: '' } });
@@ -23,18 +23,9 @@ export function SignInForm(): ReactElement {
   return (
     <View className="gap-4">
       {!!lastSession && <Notice message={lastSession} />}
-      <Controller
-        control={form.control}
-        name="email"
-        render={(control) => <EmailField {...bindField(control)} onSubmitEditing={() => form.setFocus('password')} />}
-      />
-      <Controller
-        control={form.control}
-        name="password"
-        render={(control) => (
-          <PasswordField {...bindField(control)} autoComplete="current-password" onSubmitEditing={() => submit()} />
-        )}
-      />
+      <FormProvider {...form}>
+        <CredentialFields onSubmit={submit} />
+      </FormProvider>
       <FailureNotice error={errors.root} />
       {signIn.error?.status === 401 && (
         <Text variant="small" colour="muted">

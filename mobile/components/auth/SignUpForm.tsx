@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { requiredText, signUpInput } from '@ticket-inventory/core';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, ChoiceField, FailureNotice, TextField } from '@/components/ui';
 import { useEntry } from '@/hooks/useSessionActions';
 import { t } from '@/i18n';
 import { bindField, showRefusal } from '@/utils/forms';
-import { EmailField, PasswordField } from './CredentialFields';
+import { CredentialFields } from './CredentialFields';
 
 const KINDS = ['seller', 'assistant'] as const;
 const sellerInput = signUpInput.required();
@@ -60,23 +60,9 @@ export function SignUpForm(): ReactElement {
           <TextField label={t('auth.signUp.name')} icon="person-outline" autoComplete="name" {...bindField(control)} />
         )}
       />
-      <Controller
-        control={form.control}
-        name="email"
-        render={(control) => <EmailField {...bindField(control)} onSubmitEditing={() => form.setFocus('password')} />}
-      />
-      <Controller
-        control={form.control}
-        name="password"
-        render={(control) => (
-          <PasswordField
-            hint={t('auth.signUp.passwordHint')}
-            autoComplete="new-password"
-            onSubmitEditing={() => submit()}
-            {...bindField(control)}
-          />
-        )}
-      />
+      <FormProvider {...form}>
+        <CredentialFields isNew onSubmit={submit} />
+      </FormProvider>
       <FailureNotice error={errors.root} />
       <Button
         label={t(joining ? 'auth.signUp.join' : 'auth.signUp.create')}

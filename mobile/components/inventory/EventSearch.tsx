@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Fact, LinkRow, Text, TextField } from '@/components/ui';
+import { Button, LinkRow, Row, RowGroup, Text, TextField } from '@/components/ui';
 import { useEventSearch } from '@/hooks/inventory/useEventSearch';
 import { t } from '@/i18n';
 import type { ChosenEvent } from '@/services/editQueue';
 import { eventTime } from '@/utils/listingText';
 
-const SHOWN = 4;
+const SHOWN = 3;
 
 interface EventSearchProps {
   search: string;
@@ -30,9 +30,13 @@ export function EventSearch({ search, onSearch, onChoose, error }: EventSearchPr
         onChange={onSearch}
         error={error}
       />
-      {events.slice(0, SHOWN).map((event) => (
-        <LinkRow key={event.id} title={event.name} hint={whenAndWhere(event)} onPress={() => onChoose(event)} />
-      ))}
+      {events.length > 0 && (
+        <RowGroup>
+          {events.slice(0, SHOWN).map((event) => (
+            <LinkRow key={event.id} title={event.name} hint={whenAndWhere(event)} onPress={() => onChoose(event)} />
+          ))}
+        </RowGroup>
+      )}
       {(nothingFound || events.length > SHOWN) && (
         <Text variant="small" colour="muted">
           {t(nothingFound ? 'stock.event.none' : 'stock.event.more')}
@@ -42,19 +46,17 @@ export function EventSearch({ search, onSearch, onChoose, error }: EventSearchPr
   );
 }
 
-export function ChosenEventFact({ event, onClear }: { event: ChosenEvent; onClear: () => void }): ReactElement {
+export function ChosenEventRow({ event, onClear }: { event: ChosenEvent; onClear: () => void }): ReactElement {
   const change = { label: t('stock.event.change'), accessibilityLabel: t('stock.event.changeEvent') };
   return (
-    <Fact
-      icon="calendar-outline"
-      label={event.venue}
-      value={event.name}
-      hint={eventTime(event)}
+    <Row
+      title={event.name}
+      hint={whenAndWhere(event)}
       trailing={<Button compact variant="soft" {...change} onPress={onClear} />}
     />
   );
 }
 
 function whenAndWhere(event: ChosenEvent): string {
-  return `${eventTime(event)} · ${event.venue}`;
+  return `${eventTime(event)}\n${event.venue}`;
 }

@@ -3,7 +3,7 @@ import { DateField, Sheet } from '@/components/ui';
 import { t } from '@/i18n';
 import type { ChosenEvent } from '@/services/editQueue';
 import { rangeProblems } from '@/utils/days';
-import { ChosenEventFact, EventSearch } from './EventSearch';
+import { ChosenEventRow, EventSearch } from './EventSearch';
 
 export interface EventFilters {
   event: ChosenEvent | null;
@@ -34,7 +34,7 @@ export function FilterSheet({ visible, draft, onChange, onApply, onClose }: Filt
       submit={{ label: t('stock.filters.apply'), onPress: onApply, disabled: Boolean(problems.from ?? problems.to) }}
     >
       {draft.event ? (
-        <ChosenEventFact event={draft.event} onClear={() => change({ event: null })} />
+        <ChosenEventRow event={draft.event} onClear={() => change({ event: null })} />
       ) : (
         <EventSearch search={search} onSearch={setSearch} onChoose={(event) => change({ event })} />
       )}

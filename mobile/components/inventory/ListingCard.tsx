@@ -1,4 +1,4 @@
-import { formatMoney, marketplaceLabel, type Marketplace } from '@ticket-inventory/core';
+import { formatMoney, type Marketplace } from '@ticket-inventory/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -16,7 +16,13 @@ interface ListingCardProps {
 
 export function ListingCard({ listing, simulated }: ListingCardProps): ReactElement {
   const { id, event, liveOn, failingOn, unsent } = listing;
-  const names = liveOn.map((marketplace) => marketplaceLabel(marketplace, simulated.includes(marketplace))).join(', ');
+  // An account's marketplaces are all simulated or all live, so the first list that names any says which.
+  const named = (marketplaces: Marketplace[]): string => {
+    const names = marketplaceNames(marketplaces);
+    return marketplaces.some((one) => simulated.includes(one)) ? t('stock.simulatedNames', { names }) : names;
+  };
+  const names = named(liveOn);
+  const failing = names ? marketplaceNames(failingOn) : named(failingOn);
   return (
     <Card onPress={() => router.push(`/listing/${id}`)}>
       <CardHeading
@@ -30,7 +36,7 @@ export function ListingCard({ listing, simulated }: ListingCardProps): ReactElem
         <FactLine icon="storefront-outline" text={names ? t('stock.liveOn', { names }) : t('stock.liveNowhere')} />
       </CardWell>
       {failingOn.length > 0 && (
-        <Pill tone="danger" icon="alert-circle" label={t('stock.failingOn', { names: marketplaceNames(failingOn) })} />
+        <Pill tone="danger" icon="alert-circle" label={t('stock.failingOn', { names: failing })} />
       )}
       {unsent && <UnsentPill status={unsent} />}
       <CardFooter>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { ChosenEventFact, EventSearch } from '@/components/inventory/EventSearch';
+import { ChosenEventRow, EventSearch } from '@/components/inventory/EventSearch';
 import { Button, Notice, Section } from '@/components/ui';
 import { t } from '@/i18n';
 import type { ChosenEvent } from '@/services/editQueue';
@@ -31,7 +31,7 @@ export function EventSection({ control }: { control: Control<ListingValues> }): 
       }
     >
       {event.value ? (
-        <ChosenEventFact event={event.value} onClear={() => choose(null)} />
+        <ChosenEventRow event={event.value} onClear={() => choose(null)} />
       ) : (
         <EventSearch search={search} onSearch={setSearch} onChoose={choose} error={error} />
       )}

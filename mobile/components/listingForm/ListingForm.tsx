@@ -31,7 +31,7 @@ export function ListingForm({ listing }: { listing?: ShownListing }): ReactEleme
     <FormScreen
       title={t(listing ? 'stock.form.editTitle' : 'stock.addListing')}
       unsaved={isDirty && !saved}
-      error={problem ? new Error(problem) : null}
+      error={{ message: problem }}
       footer={<Button label={t('stock.form.save')} busy={saving} onPress={save} />}
     >
       <EventSection control={control} />

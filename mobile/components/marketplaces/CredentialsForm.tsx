@@ -25,6 +25,8 @@ export function CredentialsForm({ card: { marketplace } }: { card: MarketplaceCa
   };
   const onError = (failure: CallFailure): void => {
     if (failure.code === 'confirm_going_live') setQuestion({ open: true, message: failure.message });
+    // A marketplace refuses the credentials as a set, and names no one field.
+    else if (failure.fields.credentials) form.setError('root', { message: failure.fields.credentials });
     else showRefusal(form, failure);
   };
   const connect = (goLive: boolean): void => {

@@ -1,12 +1,17 @@
 import type { MarketplaceCard } from '@ticket-inventory/core';
 import { Redirect } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
-import { Screen } from '@/components/ui';
+import { PendingScreen } from '@/components/ui';
 import { useManagedCard } from '@/hooks/useManagedCard';
+import { t } from '@/i18n';
 
-/** Draws an owner's screen about one marketplace. The list explains anything that stands in the way. */
+/** Draws an owner's screen about one marketplace. Anyone else, and an unknown name, land on the list. */
 export function WithCard({ screen: Body }: { screen: ComponentType<{ card: MarketplaceCard }> }): ReactElement {
-  const card = useManagedCard();
+  const { data: card, ...query } = useManagedCard();
   if (card === null) return <Redirect href="/marketplaces" />;
-  return <Screen>{card && <Body card={card} />}</Screen>;
+  return card ? (
+    <Body card={card} />
+  ) : (
+    <PendingScreen title={t('marketplaces.connection')} query={{ ...query, data: card }} />
+  );
 }

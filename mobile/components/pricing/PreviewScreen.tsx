@@ -37,7 +37,7 @@ export function PreviewScreen({ id }: { id: string }): ReactElement {
 }
 
 function PreviewCard({ price }: { price: PricePreview }): ReactElement {
-  const { listingId, eventName, comparable, oldPrice, newPrice, reason } = price;
+  const { listingId, eventName, oldPrice, newPrice, reason } = price;
   const changes = oldPrice !== newPrice;
   return (
     <Card onPress={() => router.push(`/listing/${listingId}`)}>
@@ -48,9 +48,6 @@ function PreviewCard({ price }: { price: PricePreview }): ReactElement {
         subtitle={sectionAndRow(price)}
       />
       <CardWell>
-        {comparable !== null && (
-          <FactLine icon="people-outline" text={t('pricing.detail.comparable', { amount: formatMoney(comparable) })} />
-        )}
         <FactLine icon="information-circle-outline" text={reason} />
       </CardWell>
       <CardFooter>

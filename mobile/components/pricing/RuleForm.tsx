@@ -38,7 +38,7 @@ export function RuleForm({ rule }: { rule?: PricingRule }): ReactElement {
     <FormScreen
       title={t(rule ? 'pricing.form.editTitle' : 'pricing.addRule')}
       unsaved={isDirty && !saved}
-      error={errors.root ? new Error(errors.root.message) : null}
+      error={errors.root}
       footer={<Button label={t('pricing.form.save')} busy={saving} onPress={save} />}
     >
       <Section icon="flash-outline" title={t('pricing.form.rule')}>
@@ -52,7 +52,7 @@ export function RuleForm({ rule }: { rule?: PricingRule }): ReactElement {
         {strategy.value !== 'match' && (
           <MoneyField
             label={t(`pricing.step.${strategy.value}`)}
-            prefix={strategy.value === 'undercut_percent' ? '%' : '$'}
+            {...(strategy.value === 'undercut_percent' && { prefix: undefined, suffix: '%' })}
             {...step}
           />
         )}

@@ -7,7 +7,7 @@ import { useWrite } from '@/hooks/useWrite';
 import { t } from '@/i18n';
 import { toast } from '@/services/toast';
 import { ActivePill } from './RulesScreen';
-import { lastRun, ruleSummary } from './ruleText';
+import { lastRun, ruleInterval, ruleSummary } from './ruleText';
 
 export function RuleScreen({ rule }: { rule: PricingRule }): ReactElement {
   const { id, strategy } = rule;
@@ -56,12 +56,7 @@ export function RuleScreen({ rule }: { rule: PricingRule }): ReactElement {
         {strategy !== 'fixed' && (
           <Fact icon="location-outline" label={t('pricing.form.zone')} value={t(`pricing.zone.${rule.zone}`)} />
         )}
-        <Fact
-          icon="time-outline"
-          label={t('pricing.form.schedule')}
-          value={t('pricing.every', { minutes: rule.intervalMin })}
-          hint={lastRun(rule)}
-        />
+        <Fact icon="time-outline" label={t('pricing.form.schedule')} value={ruleInterval(rule)} hint={lastRun(rule)} />
         <Fact
           icon="ticket-outline"
           label={t('pricing.detail.assigned')}

@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { usePages } from '@/hooks/useRead';
 import { t } from '@/i18n';
-import { lastRun, ruleSummary } from './ruleText';
+import { lastRun, ruleInterval, ruleSummary } from './ruleText';
 
 const addRule = (): void => router.push('/pricing/new');
 
@@ -56,7 +56,7 @@ function RuleCard({ rule }: { rule: PricingRule }): ReactElement {
         icon="flash-outline"
         tone={rule.active ? 'brand' : 'neutral'}
         title={rule.name}
-        subtitle={t('pricing.every', { minutes: rule.intervalMin })}
+        subtitle={ruleInterval(rule)}
         trailing={<ActivePill active={rule.active} />}
       />
       <CardWell>

@@ -28,12 +28,14 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
 interface RowProps {
   title: string;
   hint?: string;
+  /** For a hint with no spaces to wrap at, such as an email address: its middle gives way instead. */
+  hintOnOneLine?: boolean;
   icon?: IconName;
   tone?: Tone;
   trailing?: ReactNode;
 }
 
-export function Row({ title, hint, icon, tone, trailing }: RowProps): ReactElement {
+export function Row({ title, hint, hintOnOneLine, icon, tone, trailing }: RowProps): ReactElement {
   return (
     <View className="min-h-12 flex-row items-center gap-3">
       {icon && <IconTile name={icon} tone={tone} shape="disc" />}
@@ -42,7 +44,7 @@ export function Row({ title, hint, icon, tone, trailing }: RowProps): ReactEleme
           {title}
         </Text>
         {!!hint && (
-          <Text variant="small" colour="muted">
+          <Text variant="small" colour="muted" numberOfLines={hintOnOneLine ? 1 : undefined} ellipsizeMode="middle">
             {hint}
           </Text>
         )}

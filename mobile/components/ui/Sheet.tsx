@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
 import { Button, IconButton, type ButtonProps } from './Button';
 import { FailureNotice, type Failure } from './Notice';
+import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -26,6 +27,14 @@ export interface SheetProps {
 export function Sheet(props: SheetProps): ReactElement {
   const { visible, title, message, onClose, onClosed = () => {}, submit, cancelLabel, error, children } = props;
   const insets = useSafeAreaInsets();
+  const heading = (
+    <View className="min-h-9 flex-row items-center gap-2">
+      <Text role="heading" variant="heading" className="flex-1">
+        {title}
+      </Text>
+      {!submit && <IconButton icon="close" variant="neutral" label={t('common.close')} onPress={onClose} />}
+    </View>
+  );
   return (
     <Modal
       isVisible={visible}
@@ -41,17 +50,7 @@ export function Sheet(props: SheetProps): ReactElement {
       style={{ margin: 0, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
     >
       <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flexShrink: 1 }}>
-        <View
-          className="w-full max-w-xl shrink gap-3 self-center rounded-t-[28px] bg-card pt-2.5"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
-          <View className="h-1 w-10 self-center rounded-full bg-line" />
-          <View className="min-h-9 flex-row items-center gap-2 px-5">
-            <Text role="heading" variant="heading" className="flex-1">
-              {title}
-            </Text>
-            {!submit && <IconButton icon="close" variant="neutral" label={t('common.close')} onPress={onClose} />}
-          </View>
+        <SheetFrame heading={heading} onDraggedAway={onClose}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             className="grow-0"
@@ -74,7 +73,7 @@ export function Sheet(props: SheetProps): ReactElement {
               </View>
             )}
           </View>
-        </View>
+        </SheetFrame>
       </KeyboardAvoidingView>
     </Modal>
   );

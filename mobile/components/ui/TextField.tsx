@@ -8,7 +8,9 @@ import { Text } from './Text';
 export interface TextFieldProps
   extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText' | 'onBlur'> {
   icon?: IconName;
+  /** A unit, before or after the value. */
   prefix?: string;
+  suffix?: string;
   /** An IconButton at the end of the box. */
   trailing?: ReactNode;
   onBlur?: () => void;
@@ -16,18 +18,14 @@ export interface TextFieldProps
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, error, hint, className, disabled, icon, prefix, trailing, onChange, onBlur, ...input } = props;
+  const { label, error, hint, className, disabled, icon, prefix, suffix, trailing, onChange, onBlur, ...input } = props;
   const [focused, setFocused] = useState(false);
   const palette = usePalette();
   return (
     <FieldFrame label={label} error={error} hint={hint} className={className}>
       <View className={inputBox({ error, focused, disabled })}>
         {icon && <Icon name={icon} colour={focused ? 'brand' : 'muted'} />}
-        {!!prefix && (
-          <Text variant="value" colour="muted">
-            {prefix}
-          </Text>
-        )}
+        {!!prefix && <Unit text={prefix} />}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -44,8 +42,17 @@ export function TextField(props: TextFieldProps): ReactElement {
           className={`min-w-0 flex-1 py-3 font-semibold text-[16px] text-ink web:outline-none web:placeholder-shown:text-ink ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
           {...input}
         />
+        {!!suffix && <Unit text={suffix} />}
         {trailing && <View className="-mr-2 flex-row">{trailing}</View>}
       </View>
     </FieldFrame>
+  );
+}
+
+function Unit({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="value" colour="muted">
+      {text}
+    </Text>
   );
 }

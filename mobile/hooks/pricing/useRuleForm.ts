@@ -1,5 +1,6 @@
-import { ruleInput, type CallInput, type PricingRule } from '@ticket-inventory/core';
+import { parseMoney, ruleInput, type CallInput, type PricingRule } from '@ticket-inventory/core';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { t } from '@/i18n';
 import { problemsIn, resolverOf } from '@/utils/fieldProblems';
 import { showRefusal } from '@/utils/forms';
 import { useWrite } from '../useWrite';
@@ -26,7 +27,7 @@ export function useRuleForm(rule: PricingRule | undefined, onSaved: (saved: Pric
   const { name, strategy, step, zone, intervalMin, active } = rule ?? NEW_RULE;
   const form = useForm<RuleValues>({
     defaultValues: { name, strategy, step, zone, active, intervalMin: String(intervalMin) },
-    resolver: resolverOf((values) => problemsIn(ruleInput.safeParse(bodyOf(values)).error)),
+    resolver: resolverOf(problemsOf),
   });
   const create = useWrite('createRule');
   const edit = useWrite('editRule');
@@ -38,6 +39,13 @@ export function useRuleForm(rule: PricingRule | undefined, onSaved: (saved: Pric
     else create.mutate({ body }, outcomes);
   };
   return { form, save: () => void form.handleSubmit(submit)(), saving: create.isPending || edit.isPending };
+}
+
+function problemsOf(values: RuleValues): Partial<Record<string, string>> {
+  const problems = problemsIn(ruleInput.safeParse(bodyOf(values)).error);
+  // The schema reads every step as an amount, and would ask for dollars.
+  const noPercentage = values.strategy === 'undercut_percent' && parseMoney(values.step) === null;
+  return noPercentage ? { ...problems, step: t('pricing.form.percentMissing') } : problems;
 }
 
 function bodyOf(values: RuleValues): CallInput<'createRule'>['body'] {

@@ -57,7 +57,7 @@ export const account = {
     pricing: 'Pricing rules',
     pricingHint: 'Reprice listings automatically',
     notificationsHint: 'Push and SMS alerts',
-    ownerHint: 'Members, invite codes and sign out',
+    ownerHint: 'Members, invites, sign out',
     assistantHint: 'Your name and sign out',
   },
 };

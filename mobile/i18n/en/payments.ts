@@ -13,7 +13,7 @@ export const payments = {
   orderLine: { one: '%{order} · 1 ticket', other: '%{order} · %{count} tickets' },
   detail: {
     kind: 'Payout',
-    receivedOn: 'Received %{day} · %{reference}',
+    receivedOn: 'Received %{day}\n%{reference}',
     totals: 'Totals',
     orders: 'Matched orders',
     noOrders: 'No order is matched to this payout yet.',

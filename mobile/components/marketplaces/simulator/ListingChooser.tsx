@@ -2,6 +2,7 @@ import type { Listing, Marketplace } from '@ticket-inventory/core';
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { Loaded, Notice, OptionRow, TextField } from '@/components/ui';
+import { SEARCH_DELAY_MS } from '@/hooks/inventory/useEventSearch';
 import { useRead } from '@/hooks/useRead';
 import { t } from '@/i18n';
 import { listingPlace } from '@/utils/listingText';
@@ -17,7 +18,7 @@ interface ListingChooserProps {
 /** The first few listings that are meant for this marketplace, with a search once there are more. */
 export function ListingChooser({ marketplace, chosen, onChoose }: ListingChooserProps): ReactElement {
   const [search, setSearch] = useState('');
-  const [q] = useDebounce(search.trim(), 250);
+  const [q] = useDebounce(search.trim(), SEARCH_DELAY_MS);
   const listings = useRead('listListings', { query: { q } }, { keepPrevious: true });
   return (
     <Loaded query={listings}>
