@@ -4,13 +4,15 @@ import { expect, expectAccessible, screenshot, setUpApp } from '../support';
 
 const app = setUpApp();
 
-it('signs up, stays signed in after a reload, and leaves nothing at sign-out', async () => {
-  const page = await app.open();
+it('signs up, stays signed in after a reload, tidies the account, and leaves nothing at sign-out', async () => {
+  const page = await app.open({ permissions: ['clipboard-read', 'clipboard-write'] });
   await page.getByRole('button', { name: 'Create an account' }).click();
   await page.getByRole('textbox', { name: 'Email' }).fill(' New.Seller@Example.com ');
   await page.getByRole('textbox', { name: 'Password' }).fill('short');
   await page.getByRole('button', { name: 'Create account' }).click();
   await expect(page.getByText('Use at least 8 characters.')).toBeVisible();
+  await page.getByRole('button', { name: 'Show password' }).click();
+  await expect(page.getByRole('textbox', { name: 'Password' })).toHaveJSProperty('type', 'text');
   await screenshot(page, 'sign-up');
   await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
   await page.getByRole('button', { name: 'Create account' }).click();
@@ -20,6 +22,19 @@ it('signs up, stays signed in after a reload, and leaves nothing at sign-out', a
   await page.getByRole('tab', { name: 'More' }).click();
   await screenshot(page, 'more');
   await page.getByRole('button', { name: /^Account/ }).click();
+  await page.getByRole('button', { name: 'Change name' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Day desk');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Day desk', { exact: true })).toHaveCount(2);
+  await page.getByRole('button', { name: /^Invite an assistant/ }).click();
+  await page.getByRole('button', { name: 'Copy code' }).click();
+  await expect(page.getByTestId('invite-code')).toHaveText(
+    await page.evaluate<string>('navigator.clipboard.readText()'),
+  );
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: /^Withdraw/ }).click();
+  await expect(page.getByText('Unused code')).toBeHidden();
+
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: 'Welcome back' })).toBeVisible();
@@ -75,6 +90,7 @@ it('saves notification switches and a phone number, and says what cannot be sent
   const seller = await app.signUp();
   const page = await app.open({ as: seller, path: '/notifications', width: 360 });
   await expect(page.getByText('This server is not set up to send SMS.')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Price change by Push' })).not.toBeChecked();
   await page.getByRole('switch', { name: 'Price change by Push' }).click();
   await page.getByRole('textbox', { name: 'Mobile number' }).fill('(212) 555-0142');
   await page.getByRole('button', { name: 'Save number' }).click();

@@ -57,6 +57,8 @@ it('reconciles a payout that has no difference', async () => {
   await button(page, 'Mark reconciled').click();
   await expect(shown(page, 'Reconciled')).toBeVisible();
   expect(await seller.call('readPayout', { params: { id } })).toMatchObject({ state: 'reconciled' });
+  await button(page, new RegExp(externalOrderId)).click();
+  await expect(page).toHaveURL(/\/order\//);
 });
 
 it('shows the five figures and both charts, and a dash where there is nothing to divide by', async () => {
@@ -83,6 +85,10 @@ it('shows the five figures and both charts, and a dash where there is nothing to
   await page.getByRole('radio', { name: 'Tickets sold' }).click();
   await expect(page.getByRole('listitem')).toHaveText(['viagogo3', 'StubHub2', 'Winter Classic5']);
 
+  for (const name of ['7 days', '90 days', 'YTD']) {
+    await page.getByRole('tab', { name }).click();
+    await expect(page.getByRole('group', { name: 'Revenue $240.00' })).toBeVisible();
+  }
   await page.getByRole('tab', { name: 'Custom' }).click();
   await page.getByLabel('To', { exact: true }).fill('2020-01-31');
   await expect(shown(page, 'The last day cannot come before the first.')).toBeVisible();

@@ -2,7 +2,17 @@ import type { Page } from 'playwright-core';
 import { it } from 'vitest';
 import type { Seller } from '../../server/src/testing/seller';
 import { expect, expectAccessible, setUpApp } from '../support';
-import { button, describeEvent, editListing, fillIn, FOUR_SEATS, goOffline, PHOENIX, shown } from './steps';
+import {
+  button,
+  describeEvent,
+  editListing,
+  fillIn,
+  FOUR_SEATS,
+  goOffline,
+  PHOENIX,
+  restartOffline,
+  shown,
+} from './steps';
 
 const app = setUpApp();
 
@@ -17,7 +27,7 @@ async function openOffline(): Promise<{ seller: Seller; page: Page; id: string; 
   return { seller, page, id, version };
 }
 
-it('queues two edits and a pause offline, and replays them without a conflict', async () => {
+it('queues two edits and a pause offline, and replays them without a conflict despite a sale', async () => {
   const { seller, page, id } = await openOffline();
   await editListing(page, { 'List price': '110' });
   await editListing(page, { Floor: '105' });
@@ -29,6 +39,7 @@ it('queues two edits and a pause offline, and replays them without a conflict', 
   await expect(button(page, /Winter Classic/)).toContainText(/Not sent, still on sale.*\$110.00.*Floor \$105.00/);
   await expect(shown(page, '3 changes are waiting to be sent.')).toBeVisible();
   expect(await seller.listingOnce(id)).toMatchObject({ price: '100.00', state: 'live' });
+  await seller.sell(id);
 
   await page.context().setOffline(false);
   await expect(button(page, /Winter Classic/)).toContainText('Paused');
@@ -45,18 +56,56 @@ it('keeps a listing and its new event, made offline, through a restart', async (
   await button(page, 'Save listing').click();
   await editListing(page, { 'List price': '120' });
 
-  // The web build's own files have to load for a restart, so only the API stays out of reach.
-  const isApi = (url: URL): boolean => !url.pathname.startsWith('/app');
-  await page.route(isApi, (route) => route.abort());
-  await page.context().setOffline(false);
-  await page.goto('/app/inventory');
+  const reconnect = await restartOffline(page, '/inventory');
   await expect(button(page, /Summer Nights/)).toContainText(/Not sent yet.*\$120.00/);
   expect((await seller.call('listListings')).items).toHaveLength(1);
 
-  await page.unroute(isApi);
+  await reconnect();
   await expect(button(page, /Summer Nights/)).toContainText(/Live on StubHub.*\$120.00/);
   expect((await seller.call('listListings')).items).toHaveLength(2);
   expect((await seller.call('listEvents')).items).toHaveLength(2);
+});
+
+it('finds and pauses a listing that was never on screen, after a restart with no signal', async () => {
+  const seller = await (await app.signUp()).connect('stubhub', 'viagogo');
+  const { id: eventId } = await seller.addEvent();
+  for (let row = 1; row <= 50; row += 1) await seller.addListing({ eventId, row: String(row), targets: [] });
+  const opera = await seller.addEvent({ name: 'Spring Opera', startsAt: '2098-05-02T00:30:00Z' });
+  const { id } = await seller.addLiveListing({ eventId: opera.id });
+  const page = await app.open({ as: seller, path: '/orders' });
+  await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain('Spring Opera');
+
+  const reconnect = await restartOffline(page, '/inventory');
+  await expect(shown(page, '51 listings')).toBeVisible();
+  await page.getByRole('searchbox').fill('opera');
+  await button(page, /Spring Opera.*Live on StubHub, viagogo \(simulated\)/).click();
+  await button(page, 'Pause').click();
+  await expect(shown(page, 'Not sent, still on sale')).toBeVisible();
+
+  await page.goto('/app/account');
+  await button(page, 'Sign out').click();
+  await expect(shown(page, '1 change has not been sent. Signing out discards it.')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await reconnect();
+  await seller.listingOnce(id, ({ state }) => state === 'paused');
+});
+
+it('discards an unsent change only after asking, and a dragged-down sheet is no answer', async () => {
+  const { seller, page, id } = await openOffline();
+  await button(page, 'Pause').click();
+  await button(page, 'Discard: Pause').click();
+  await page.getByRole('heading', { name: 'Discard this change?' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 835, { steps: 8 });
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await button(page, 'Discard: Pause').click();
+  await button(page, 'Discard change').click();
+  await expect(shown(page, 'Unsent changes')).toBeHidden();
+  await page.context().setOffline(false);
+  await expect(shown(page, '4 at $100.00')).toBeVisible();
+  expect(await seller.listingOnce(id)).toMatchObject({ state: 'live' });
 });
 
 it.each([

@@ -49,6 +49,15 @@ export async function editListing(page: Page, values: Record<string, string>): P
   await expect(button(page, 'Save listing')).toBeHidden();
 }
 
+/** The web build's own files have to load for a restart, so only the API stays out of reach. Gives the way back. */
+export async function restartOffline(page: Page, path: string): Promise<() => Promise<void>> {
+  const isApi = (url: URL): boolean => !url.pathname.startsWith('/app');
+  await page.route(isApi, (route) => route.abort());
+  await page.context().setOffline(false);
+  await page.goto(`/app${path}`);
+  return () => page.unroute(isApi);
+}
+
 export async function goOffline(page: Page): Promise<void> {
   await page.context().setOffline(true);
   await expect(shown(page, 'Offline – changes will sync')).toBeVisible();

@@ -6,6 +6,7 @@ import { SERVER_TIME_HEADER, type Session } from '@ticket-inventory/core';
 import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import { api } from '@/services/api';
 import { transport } from '@/services/api/http';
+import { queryClient } from '@/services/queries/client';
 import { clearCache } from '@/services/queries/storedCache';
 import { serverAddress } from '@/services/serverAddress';
 import { beginSession } from '@/services/session';
@@ -22,6 +23,9 @@ let behaviour: Behaviour = 'normal';
  * Marketplaces are scripted through the `simulate…` calls.
  */
 export function setUpInMemoryApi(): { behave: (next: Behaviour) => void } {
+  // A screen that closes after the cache is cleared would leave its day-long timer running, and Jest with it.
+  const defaults = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcTime: Infinity } });
   beforeEach(async () => {
     behaviour = 'normal';
     transport.defaults.adapter = answer;
