@@ -4,7 +4,7 @@ import pg from 'pg';
 import { type Database, SESSION_SETTINGS } from './database';
 import { migrationsFolder } from './migrations-folder';
 import { listenForever } from './postgres-listener';
-import { dbOver, Session } from './postgres-session';
+import { dbOver, Session } from './session';
 
 const POOL_SIZE = 20;
 const MIGRATION_LOCK = 7_100_001;
@@ -28,7 +28,8 @@ export async function connectPostgres(connectionString: string, onError: (error:
       const client = await pool.connect();
       const session = sessions.get(client) ?? new Session(client);
       sessions.set(client, session);
-      return session.transaction(work);
+      // One that is still in its transaction is broken, and is dropped.
+      return session.transaction(work).finally(() => client.release(client.getTransactionStatus() !== 'I'));
     },
     async listen(channel, onMessage, onGap) {
       stopListening.push(await listenForever({ connectionString, channel, onMessage, onGap }));

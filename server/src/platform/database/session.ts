@@ -6,19 +6,18 @@ import { statementName } from './prepared';
 
 type Send = (query: string | pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult>;
 
-/** Transactions on one pooled connection, in as few round trips as their reads allow. */
+/** Transactions on one connection, in as few round trips as their reads allow. */
 export class Session {
   private readonly tx: Db;
   /** Each settles to its statement's failure, if it had one. */
   private unanswered: Promise<unknown>[] = [];
 
-  constructor(private readonly client: pg.PoolClient) {
+  constructor(private readonly client: pg.Client) {
     const db = dbOver((query, values) => this.send(query, values));
     const write: Db['write'] = async (text, values) => this.leave(db.run(text, values));
     this.tx = Object.assign(db, { write });
   }
 
-  /** Gives the connection back to its pool at the end. */
   async transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
     this.unanswered = [];
     this.leave(this.send('begin'));
@@ -26,15 +25,11 @@ export class Session {
       const result = await work(this.tx);
       const { command } = await this.send('commit');
       if (command !== 'COMMIT') throw new Error('A statement failed unnoticed, so the transaction was rolled back.');
-      this.client.release();
       return result;
     } catch (error) {
-      const { unanswered } = this;
-      await this.send('rollback').then(
-        () => this.client.release(),
-        (broken: Error) => this.client.release(broken),
-      );
-      throw (await Promise.all(unanswered)).find((failure) => failure && !isAfterFailure(failure)) ?? error;
+      // It fails only on a lost connection, which the first error already tells of.
+      await this.send('rollback').catch(() => undefined);
+      throw (await Promise.all(this.unanswered)).find((failure) => failure && !isAfterFailure(failure)) ?? error;
     }
   }
 
