@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { type MarketplaceFailure, nextTry } from '../marketplaces';
+import { rebalancePayout } from '../payouts';
 import type { Unit } from '../platform/context';
 import { barcodes, type OrderRow } from '../platform/database/schema';
 import { giveBack, lockListingOf } from './give-back';
@@ -26,6 +27,8 @@ export async function recordOutcomes(unit: Unit, outcomes: readonly SendOutcome[
     if (outcome) changed.push(await afterSend(unit, order, outcome));
   }
   await saveOrders(unit.tx, changed);
+  for (const { state, decision, payoutId } of changed)
+    if (payoutId && state === 'rejected' && !decision) await rebalancePayout(unit, payoutId);
 }
 
 async function afterSend(unit: Unit, stored: OrderRow, { sent, accepted, failure }: SendOutcome): Promise<OrderRow> {
