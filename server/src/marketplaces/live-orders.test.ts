@@ -26,6 +26,38 @@ describe.each(['viagogo', 'ticketevolution'] as const)('orders from %s', (market
     expect(await trader.seller.listingOnce(listing.id)).toMatchObject({ quantityAvailable: 1 });
   });
 
+  it('takes a listing off sale everywhere when one of its sales cannot be read, until the seller resumes it', async () => {
+    const { trader, listing } = await liveStage(rig, marketplace, { targets: [marketplace, 'stubhub'] });
+    const offers = (): unknown[] => [fake.offered()?.quantity, rig.fakes.stubhub.offered()?.quantity];
+    await trader.connect('stubhub');
+    await trader.until(offers, (counts) => counts.every((count) => count === 4));
+    const id = fake.sell(2);
+    fake.garble(id);
+    await trader.until(offers, (counts) => counts.every((count) => count === undefined));
+    expect((await trader.seller.listingOnce(listing.id)).state).toBe('paused');
+
+    const body = { version: listing.version, seatFrom: 3, quantityTotal: 2, paused: false };
+    await trader.seller.call('editListing', { params: { id: listing.id }, body });
+    fake.setUnknownStatus(id);
+    await trader.until(offers, (counts) => counts.every((count) => count === 2));
+    expect((await trader.order(fake.sell(1))).seats).toEqual([3]);
+    expect((await trader.seller.listingOnce(listing.id)).paused).toBe(false);
+  });
+
+  it('invents no seats for general admission', async () => {
+    const { trader } = await liveStage(rig, marketplace, { seatFrom: null });
+    expect(fake.offered()).toMatchObject({ quantity: 4, seats: [] });
+    expect(await trader.order(fake.sell(3))).toMatchObject({ quantity: 3, seats: [], oversold: false });
+  });
+
+  it('holds nothing for a sale that was cancelled before we heard of it', async () => {
+    const { trader, listing } = await liveStage(rig, marketplace);
+    const id = fake.sell(2);
+    fake.cancel(id);
+    expect((await trader.order(id)).state).toBe('cancelled');
+    expect((await trader.seller.listingOnce(listing.id)).quantityAvailable).toBe(4);
+  });
+
   it('takes in every page of a burst of sales, after being told to wait', async () => {
     const { trader, listing } = await liveStage(rig, marketplace, { quantityTotal: 14 });
     fake.host.spoilNext(POLL, { status: 429, headers: { 'retry-after': '60' } });
@@ -86,6 +118,20 @@ describe('orders from viagogo alone', () => {
     );
   });
 
+  it('sends a corrected reference again after an outage, though the sale is already in transfer', async () => {
+    const { trader } = await liveStage(rig, 'viagogo');
+    const order = await trader.order(fake.sell(2));
+    await trader.transfer(order, 'TM-WRONG');
+    await trader.delivered(order.externalOrderId);
+    fake.host.spoilNext(/PATCH \/v2\/sales/, { status: 503 });
+    await trader.seller.call('correctFulfilment', { params: { id: order.id }, body: { transferRef: 'TM-RIGHT' } });
+    await trader.delivered(order.externalOrderId);
+    expect(fake.host.calls(/PATCH \/v2\/sales/).at(-1)).toMatchObject({
+      status: 200,
+      body: { transfer_confirmation_number: 'TM-RIGHT' },
+    });
+  });
+
   it('hands back an order whose barcodes fail validation later', async () => {
     const { trader } = await liveStage(rig, 'viagogo', { ticketType: 'barcode' });
     const id = fake.sell(2);
@@ -95,6 +141,17 @@ describe('orders from viagogo alone', () => {
     const refused = await trader.delivered(id, 'refused');
     expect(refused.state).toBe('accepted');
     expect(refused.delivery?.message).toContain('could not validate');
+  });
+
+  it('follows a change of quantity, and flags one that no longer fits', async () => {
+    const { trader, listing } = await liveStage(rig, 'viagogo');
+    const id = fake.sell(2);
+    await trader.order(id);
+    fake.change(id, { number_of_tickets: 3 });
+    expect(await trader.order(id, ({ quantity }) => quantity === 3)).toMatchObject({ seats: [1, 2, 3], revision: 2 });
+    expect((await trader.seller.listingOnce(listing.id)).quantityAvailable).toBe(1);
+    fake.change(id, { number_of_tickets: 5 });
+    expect(await trader.order(id, ({ quantity }) => quantity === 5)).toMatchObject({ oversold: true });
   });
 
   it('offers only seats that are together after a sale from the middle of the row', async () => {

@@ -1,8 +1,7 @@
 import { MARKETPLACE_NAMES } from '@ticket-inventory/core';
 import type { z } from 'zod';
-import { queueNotice } from '../../notifications';
 import type { Context } from '../../platform/context';
-import { type ConnectionRow, connectionWarnings } from '../../platform/database/schema';
+import type { ConnectionRow } from '../../platform/database/schema';
 import { credentialsRefused, type RemoteApi } from './api';
 import type { Line } from './exchange';
 
@@ -20,24 +19,4 @@ export function lineTo(context: Context, connection: ConnectionRow, signal?: Abo
 export function unseal<Shape>(context: Context, line: Line, shape: z.ZodType<Shape>, sealed?: string | null): Shape {
   if (!sealed) throw credentialsRefused(line.name);
   return shape.parse(JSON.parse(context.secrets.open(sealed)));
-}
-
-/** Tells the seller, once, about a record that a poll passes over or takes only in part. */
-export async function warnSeller({ context, connection, api }: Link, message: string): Promise<void> {
-  const { id: connectionId, accountId } = connection;
-  await context.transact(async (unit) => {
-    const added = await unit.tx
-      .insert(connectionWarnings)
-      .values({ connectionId, message })
-      .onConflictDoNothing()
-      .returning();
-    if (added.length === 0) return;
-    await queueNotice(unit, { accountId, title: `Check ${api.name}`, body: message, data: { type: 'sync_error' } });
-    unit.afterCommit(() => context.log.warn({ connectionId }, message));
-  });
-}
-
-export function warnOfUnreadableSale(link: Link, saleId: string | null): Promise<void> {
-  const sale = saleId ? `Sale ${saleId}` : 'A sale';
-  return warnSeller(link, `${sale} could not be read, so its seats are still on sale. Handle it on their site.`);
 }

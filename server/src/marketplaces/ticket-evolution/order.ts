@@ -48,7 +48,7 @@ export type Shipment = z.infer<typeof shipmentShape>;
 const item = z.object({
   id: remoteId,
   quantity: ticketCount,
-  price: decimalDollars,
+  price: lenient(decimalDollars),
   ticket_group: z.object({ remote_id: lenient(remoteId), format: remoteText, seats: z.array(z.unknown()).catch([]) }),
 });
 

@@ -1,11 +1,13 @@
 import { cents, scaleCents, sumCents, TICKET_TYPES, type TicketType } from '@ticket-inventory/core';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { offers } from '../../platform/database/schema';
 import type { OrderReport, Polled } from '../adapter';
 import { lenient, remoteId, remoteInstant } from '../remote/fields';
-import { warnOfUnreadableSale } from '../remote/link';
 import { pollWindow } from '../remote/poll-window';
 import { namedSeats } from '../remote/seat-numbers';
+import { pauseForUnreadableSale, warnOfMissingPayout } from '../remote/warnings';
 import type { Office } from './office';
 import { externalOrderIdOf, orderShape, type TheirOrder } from './order';
 import { offerNumberOf } from './remote-number';
@@ -41,21 +43,26 @@ export function pollOrders(office: Office, cursor: string | null): Promise<Polle
 
 async function readRecord(office: Office, record: unknown, since: Date): Promise<OrderReport[]> {
   const { data: seen } = outline.safeParse(record);
-  const ours = seen?.items.some((item) => item && offerNumberOf(item.ticket_group.remote_id) !== null);
-  if (!seen || !ours || (seen.updated_at && seen.updated_at < since)) return [];
+  const ours = seen?.items.flatMap((item) => offerNumberOf(item?.ticket_group.remote_id ?? null) ?? []) ?? [];
+  if (!seen || ours.length === 0 || (seen.updated_at && seen.updated_at < since)) return [];
   const { data: order } = orderShape.safeParse(record);
-  if (!order) await warnOfUnreadableSale(office, seen.id);
-  return order ? reportsOf(order, office.api.name) : [];
+  if (!order) {
+    for (const number of ours) await pauseForUnreadableSale(office, seen.id, eq(offers.number, number));
+    return [];
+  }
+  if (order.items.some(({ price }) => price === null)) await warnOfMissingPayout(office, order.id);
+  return reportsOf(order, office.api.name);
 }
 
 /** The seller's fee is for the whole order, so its items share it by price. */
 export function reportsOf(order: TheirOrder, marketplaceName: string): OrderReport[] {
   const { items, shipment } = order;
-  const total = sumCents(items.map(({ price, quantity }) => cents(price * quantity)));
+  const total = sumCents(items.map(({ price, quantity }) => cents((price ?? 0) * quantity)));
   return items.flatMap(({ id, price, quantity, ticket_group: group }) => {
     const number = offerNumberOf(group.remote_id);
     if (number === null) return [];
-    const fee = total > 0 ? scaleCents(cents(Math.abs(order.fee ?? 0)), price * quantity, total) : 0;
+    const gross = (price ?? 0) * quantity;
+    const fee = total > 0 ? scaleCents(cents(Math.abs(order.fee ?? 0)), gross, total) : 0;
     return {
       externalOrderId: externalOrderIdOf(order, id),
       listing: { number },
@@ -63,7 +70,7 @@ export function reportsOf(order: TheirOrder, marketplaceName: string): OrderRepo
       quantity,
       // Until we name them in the accept, the group's seats are the listing's and not the order's.
       seats: order.status === 'open' ? [] : namedSeats(group.seats, quantity),
-      payoutExpected: cents(price * quantity - fee),
+      payoutExpected: cents(gross - fee),
       buyerDeliveryName: shipment?.ship_to_name ?? `${marketplaceName} buyer`,
       buyerTransferEmail: shipment?.email_address ?? null,
       shipAddress: shipment?.address ?? null,

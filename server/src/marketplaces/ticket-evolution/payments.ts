@@ -5,7 +5,7 @@ import { orders } from '../../platform/database/schema';
 import type { PayoutReport, Polled } from '../adapter';
 import { jsonOf, nullIfRefused } from '../remote/api';
 import { decimalDollars, lenient, remoteId, remoteInstant, remoteText } from '../remote/fields';
-import { warnSeller } from '../remote/link';
+import { warnSeller } from '../remote/warnings';
 import type { Office } from './office';
 import { orderShape, theirOrderId } from './order';
 import { reportsOf } from './orders';

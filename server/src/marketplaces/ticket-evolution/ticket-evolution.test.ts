@@ -57,6 +57,15 @@ it('accepts with the seats once the buyer is screened, and then learns whom to t
   ]);
 });
 
+it('takes the seats of an order whose price cannot be read, and says so', async () => {
+  const { adapter, warnings } = await bareAdapter(rig, 'ticketevolution');
+  await adapter.publish(anOffer());
+  const id = fake.sell(2);
+  must(fake.order(id).items[0]).price = 'n/a';
+  expect((await wholePoll(adapter.pollOrders)).reports).toMatchObject([{ quantity: 2, payoutExpected: 0 }]);
+  expect(await warnings()).toEqual([expect.stringContaining(`Sale ${id} has no payout`)]);
+});
+
 it('sends one link, and refuses to drop a second', async () => {
   const { adapter } = await bareAdapter(rig, 'ticketevolution');
   await adapter.publish(anOffer());

@@ -1,10 +1,10 @@
-import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
-import { type Buyer, orders } from '../../platform/database/schema';
+import type { Buyer } from '../../platform/database/schema';
 import { MarketplaceFailure } from '../failure';
 import { jsonOf, type RemoteApi } from '../remote/api';
 import type { Link } from '../remote/link';
 import { halPage } from './hal';
+import { knownOrder } from './known-order';
 import { type Sale, ticketHolder } from './sale';
 import { currentShipment } from './shipments';
 
@@ -14,7 +14,7 @@ export async function buyerOf(link: Link, sale: Sale): Promise<Buyer> {
   const holder = sale._embedded?.ticketholders[0] ?? (await readHolder(api, sale).catch(nullIfUnavailable));
   const shipment = sale.posted ? await currentShipment(api, sale.id).catch(nullIfUnavailable) : null;
   const address = shipment?.delivery_address;
-  const known = await knownBuyer(link, sale);
+  const known = (await knownOrder(link, sale.id))?.buyer;
   return {
     buyerDeliveryName: holder?.full_name ?? address?.name ?? known?.buyerDeliveryName ?? `${api.name} buyer`,
     buyerTransferEmail: holder?.email_address ?? known?.buyerTransferEmail ?? null,
@@ -26,14 +26,6 @@ export async function buyerOf(link: Link, sale: Sale): Promise<Buyer> {
 async function readHolder(api: RemoteApi, { id }: Sale): Promise<z.infer<typeof ticketHolder> | undefined> {
   const answer = jsonOf(await api.call('GET', `/sales/${id}/ticketholders`));
   return ticketHolder.safeParse(halPage.safeParse(answer).data?.items[0] ?? answer).data;
-}
-
-async function knownBuyer({ context, connection }: Link, { id }: Sale): Promise<Buyer | undefined> {
-  const [order] = await context.db
-    .select({ buyer: orders.buyer })
-    .from(orders)
-    .where(and(eq(orders.connectionId, connection.id), eq(orders.externalOrderId, id)));
-  return order?.buyer;
 }
 
 /** Lost credentials and a request to wait concern the whole poll, so those still end it. */

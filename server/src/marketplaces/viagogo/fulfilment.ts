@@ -2,6 +2,8 @@ import { splitTransferRef } from '@ticket-inventory/core';
 import type { Delivery, OrderRef } from '../adapter';
 import type { RemoteApi } from '../remote/api';
 import { sameTracking } from '../remote/fields';
+import type { Link } from '../remote/link';
+import { knownOrder } from './known-order';
 import { type Sale, saleShape } from './sale';
 import { currentShipment, sendTracking } from './shipments';
 
@@ -36,15 +38,23 @@ export async function deliver(api: RemoteApi, order: OrderRef, delivery: Deliver
   await api.call('PATCH', pathOf(order), { body: { barcodes }, secrets: delivery.barcodes.map(({ code }) => code) });
 }
 
-export async function hasDelivery(api: RemoteApi, order: OrderRef, delivery: Delivery): Promise<boolean> {
+export async function hasDelivery(link: Link, order: OrderRef, delivery: Delivery): Promise<boolean> {
+  const { api } = link;
   if (delivery.method === 'physical') {
     return sameTracking((await currentShipment(api, order.externalOrderId))?.tracking_number, delivery.tracking);
   }
   const { stage, barcodes, codesRefused } = await readSale(api, order);
-  // A sale does not echo its transfer reference, so its state is the only evidence.
-  if (delivery.method === 'mobile') return stage === 'sent' || stage === 'completed';
+  // A sale does not echo its transfer reference, so its state is the only evidence, and none for a corrected one.
+  if (delivery.method === 'mobile') {
+    return stage === 'completed' || (stage === 'sent' && !(await hadOtherReference(link, order, delivery.transferRef)));
+  }
   const held = new Set(barcodes.flatMap(({ barcode_values: values }) => values));
   return !codesRefused && delivery.barcodes.every(({ code }) => held.has(code));
+}
+
+async function hadOtherReference(link: Link, { externalOrderId }: OrderRef, transferRef: string): Promise<boolean> {
+  const history = (await knownOrder(link, externalOrderId))?.history ?? [];
+  return history.some(({ sealedDetail }) => sealedDetail && link.context.secrets.open(sealedDetail) !== transferRef);
 }
 
 function readSale(api: RemoteApi, order: OrderRef): Promise<Sale> {

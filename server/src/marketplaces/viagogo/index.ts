@@ -52,7 +52,7 @@ export function viagogoMarketplace(brand: Brand): LiveMarketplace {
         accept: (order) => accept(api, order),
         reject: (order) => reject(api, order),
         deliver: (order, delivery) => deliver(api, order, delivery),
-        hasDelivery: (order, delivery) => hasDelivery(api, order, delivery),
+        hasDelivery: (order, delivery) => hasDelivery(link, order, delivery),
         shippingLabel: (order) => shippingLabel(api, order),
       };
     },

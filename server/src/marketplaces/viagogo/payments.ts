@@ -4,8 +4,9 @@ import { z } from 'zod';
 import type { PayoutReport, Polled } from '../adapter';
 import { jsonOf, nullIfRefused } from '../remote/api';
 import { lenient, remoteId, remoteInstant, remoteText } from '../remote/fields';
-import { type Link, warnSeller } from '../remote/link';
+import type { Link } from '../remote/link';
 import { pollWindow } from '../remote/poll-window';
+import { warnSeller } from '../remote/warnings';
 import { halPage, usd } from './hal';
 
 const listed = z.object({ id: remoteId, created_at: lenient(remoteInstant) });

@@ -1,11 +1,14 @@
 import { cents, TICKET_TYPES } from '@ticket-inventory/core';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { offers } from '../../platform/database/schema';
 import type { OrderReport, Polled } from '../adapter';
 import { lenient, remoteId } from '../remote/fields';
-import { type Link, warnOfUnreadableSale, warnSeller } from '../remote/link';
+import type { Link } from '../remote/link';
 import { pollWindow } from '../remote/poll-window';
 import { namedSeats, seatNumbers } from '../remote/seat-numbers';
+import { pauseForUnreadableSale, warnOfMissingPayout } from '../remote/warnings';
 import { buyerOf } from './buyer';
 import { halPage } from './hal';
 import { type Sale, saleShape, statusOf } from './sale';
@@ -34,13 +37,10 @@ async function reportsOf(link: Link, item: unknown): Promise<OrderReport[]> {
   if (!ours) return [];
   const { data: sale } = saleShape.safeParse(item);
   if (!sale) {
-    await warnOfUnreadableSale(link, ours.id);
+    await pauseForUnreadableSale(link, ours.id, eq(offers.listingId, ours.external_listing_id));
     return [];
   }
-  // The seats are sold whatever the currency, so the order is taken and only its amount is left out.
-  if (sale.proceeds === null) {
-    await warnSeller(link, `Sale ${sale.id} has no payout in US dollars, so its order shows $0.00.`);
-  }
+  if (sale.proceeds === null) await warnOfMissingPayout(link, sale.id);
   const status = statusOf(sale);
   return [
     {
