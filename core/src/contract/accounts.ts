@@ -7,6 +7,11 @@ export const NOTICE_TYPES = ['new_order', 'order_deadline', 'sync_error', 'price
 export type Role = (typeof ROLES)[number];
 export type NoticeType = (typeof NOTICE_TYPES)[number];
 
+/** Payouts are the owner's business, so an assistant is not told of them. */
+export function noticeTypesFor(role: Role): NoticeType[] {
+  return NOTICE_TYPES.filter((type) => role === 'owner' || type !== 'payout_received');
+}
+
 const channels = z.object({ push: z.boolean(), sms: z.boolean() });
 const notifyPrefs = z.record(z.enum(NOTICE_TYPES), channels);
 export type NotifyPrefs = z.infer<typeof notifyPrefs>;

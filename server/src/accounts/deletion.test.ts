@@ -42,6 +42,22 @@ it('leaves no row, file or job behind', async () => {
   for (const member of [owner, assistant]) expect((await member.refused('readProfile')).status).toBe(401);
 });
 
+it.each([false, true])('leaves no job behind for a push that is under way (Expo is down: %s)', async (down) => {
+  const owner = await server.signUp();
+  await expo.addPhone(owner);
+  expo.down = down;
+  const deletion = new Promise((resolve) => (expo.duringNextSend = () => owner.call('deleteAccount').then(resolve)));
+  await notify(server, owner, 'Sold');
+  await deletion;
+
+  // One worker sends every push, so the first has been dealt with once a later one has gone.
+  const other = await server.signUp();
+  await expo.addPhone(other);
+  await notify(server, other, 'Sold');
+  await noticesSettled(server);
+  expect(JSON.stringify(await storedRows(server))).not.toContain(owner.session.account.id);
+});
+
 it('names a marketplace that would not delist, frees the email, and leaves other accounts alone', async () => {
   const [leaving, staying] = [
     await (await server.signUp()).connect('stubhub', 'seatgeek'),

@@ -9,7 +9,7 @@ import type { Context } from '../platform/context';
 import type { Outcome, Sender } from './deliver';
 import { logUndelivered } from './log';
 import { retireTokens } from './push-tokens';
-import { type Message, QUEUES } from './queues';
+import { type Message, queueFollowUps, QUEUES } from './queues';
 
 export const PUSH_BATCH = Expo.pushNotificationChunkSizeLimit;
 export const RECEIPT_BATCH = Expo.pushNotificationReceiptChunkSizeLimit;
@@ -51,12 +51,8 @@ export class ExpoPush implements Sender {
       const ticket = tickets.get(id);
       return ticket?.status === 'ok' ? [{ accountId, messageId: id, ticketId: ticket.id, to }] : [];
     });
-    const { db, jobs } = this.context;
-    if (receipts.length > 0)
-      await jobs.insert(
-        QUEUES.receipts,
-        receipts.map((data) => ({ data, startAfter: minutesToSeconds(15) })),
-      );
+    const { db, transact } = this.context;
+    await transact((unit) => queueFollowUps(unit, QUEUES.receipts, receipts, minutesToSeconds(15)));
     await retireTokens(
       db,
       batch.filter(({ id }) => isGone(tickets.get(id))).map(({ data }) => data.to),

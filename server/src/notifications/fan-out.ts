@@ -1,7 +1,7 @@
 import type { Job } from 'pg-boss';
 import type { Context } from '../platform/context';
 import { jobsIn } from '../platform/jobs';
-import { type Message, type Notice, QUEUES } from './queues';
+import { type Message, type Notice, queueFollowUps, QUEUES } from './queues';
 import { readRecipients } from './recipients';
 
 // Even in four-byte characters, these keep a push under Expo's 4,096 bytes and a text to a few parts.
@@ -13,7 +13,6 @@ export async function fanOut(context: Context, batch: Job<Notice>[]): Promise<vo
   const notices = batch.map(({ data }) => data);
   const recipients = await readRecipients(context, notices);
   await context.transact(async (unit) => {
-    const options = { db: jobsIn(unit) };
     for (const channel of ['push', 'sms'] as const) {
       const messages = notices.flatMap((notice) =>
         recipients(notice, channel).map((recipient): Message => ({
@@ -23,17 +22,12 @@ export async function fanOut(context: Context, batch: Job<Notice>[]): Promise<vo
           body: clip(notice.body, MAX_BODY),
         })),
       );
-      if (messages.length > 0)
-        await context.jobs.insert(
-          QUEUES[channel],
-          messages.map((data) => ({ data })),
-          options,
-        );
+      await queueFollowUps(unit, QUEUES[channel], messages);
     }
     await context.jobs.deleteJob(
       QUEUES.notices,
       batch.map(({ id }) => id),
-      options,
+      { db: jobsIn(unit) },
     );
   });
 }

@@ -41,6 +41,17 @@ it('pushes to the members whose switch is on, and to no other account', async ()
   expect(await loggedFor(seller)).toEqual(['new_order push sent']);
 });
 
+it('tells only the owner of a payout, and tells a removed member nothing', async () => {
+  const { seller, token } = await sellerWithPhone();
+  const [assistant, removed] = [await seller.addAssistant(), await seller.addAssistant()];
+  const tokens = [token, await expo.addPhone(assistant), await expo.addPhone(removed)];
+  await seller.call('removeMember', { params: { id: removed.session.member.id } });
+  await notify(server, seller, 'Paid', 'payout_received');
+  await notify(server, seller, 'Sold');
+  await noticesSettled(server);
+  expect(tokens.map((phone) => titles(phone).sort())).toEqual([['Paid', 'Sold'], ['Sold'], []]);
+});
+
 it('sends nothing for a change that was rolled back', async () => {
   const { token, accountId } = await sellerWithPhone();
   const failing = server.context.transact(async (unit) => {

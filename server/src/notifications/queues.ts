@@ -31,6 +31,26 @@ export async function queueNotice(unit: Unit, notice: Notice): Promise<void> {
   await unit.context.jobs.send(QUEUES.notices, notice, { db: jobsIn(unit) });
 }
 
+/**
+ * Queues the jobs that follow from one in hand. An account deleted meanwhile gets none, and one being deleted now
+ * waits, so that `dropNotices` finds them.
+ */
+export async function queueFollowUps(
+  unit: Unit,
+  queue: string,
+  followUps: readonly { accountId: string }[],
+  startAfter?: number,
+): Promise<void> {
+  if (followUps.length === 0) return;
+  const accountIds = [...new Set(followUps.map(({ accountId }) => accountId))];
+  const rows = await unit.tx.run<{ id: string }>('select id from accounts where id = any($1::uuid[]) for key share', [
+    accountIds,
+  ]);
+  const present = new Set(rows.map(({ id }) => id));
+  const jobs = followUps.filter(({ accountId }) => present.has(accountId)).map((data) => ({ data, startAfter }));
+  if (jobs.length > 0) await unit.context.jobs.insert(queue, jobs, { db: jobsIn(unit) });
+}
+
 export async function dropNotices({ tx }: Unit, accountId: string): Promise<void> {
   await tx.run(`delete from pgboss.job where name = any($1::text[]) and data->>'accountId' = $2`, [
     Object.values(QUEUES),

@@ -1,3 +1,4 @@
+import { noticeTypesFor } from '@ticket-inventory/core';
 import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { accounts, members, sessions } from '../platform/database/schema';
@@ -13,6 +14,7 @@ export async function readRecipients({ db, settings }: Context, notices: readonl
     .select({
       accountId: members.accountId,
       memberId: members.id,
+      role: members.role,
       prefs: members.notifyPrefs,
       sample: accounts.sample,
       phone: members.phone,
@@ -26,10 +28,8 @@ export async function readRecipients({ db, settings }: Context, notices: readonl
 
   return ({ accountId, data }, channel) =>
     reachable
-      .filter(
-        (member) =>
-          member.accountId === accountId && member.prefs[data.type][channel] && channelsOf(settings, member)[channel],
-      )
+      .filter((member) => member.accountId === accountId && noticeTypesFor(member.role).includes(data.type))
+      .filter((member) => member.prefs[data.type][channel] && channelsOf(settings, member)[channel])
       .flatMap(({ memberId, phone, pushTokens }) => {
         const addresses = { push: pushTokens, sms: phone ? [phone] : [] };
         return addresses[channel].map((to) => ({ memberId, to }));

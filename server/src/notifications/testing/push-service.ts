@@ -15,6 +15,8 @@ export interface ReceivedPush {
 /** A stand-in for Expo's push service, made from its documented answers. */
 export class PushService {
   down = false;
+  /** Runs while the next send waits for its answer. */
+  duringNextSend?: () => Promise<unknown>;
   readonly requestSizes: number[] = [];
   /** By token: the error that its tickets, or its receipts, carry. */
   readonly ticketErrors = new Map<string, string>();
@@ -27,7 +29,10 @@ export class PushService {
   /** Answers with the settings that point a server here. */
   async start(): Promise<Partial<Settings>> {
     await this.app.register(compress);
-    this.app.post<{ Body: ReceivedPush[] }>('/--/api/v2/push/send', ({ body }, reply) => {
+    this.app.post<{ Body: ReceivedPush[] }>('/--/api/v2/push/send', async ({ body }, reply) => {
+      const meanwhile = this.duringNextSend;
+      this.duringNextSend = undefined;
+      await meanwhile?.();
       if (this.down) return reply.status(503).send('Unavailable');
       const tokens = body.map(({ to }) => to);
       const details = {
