@@ -6,8 +6,8 @@ import { openSample } from './open-sample';
 export function sampleFeature(features: () => readonly Feature[]): Feature {
   return {
     handlers: {
-      openSample: ({ context }) =>
-        openSample(context, Object.assign({}, ...features().map(({ handlers }) => handlers))),
+      openSample: ({ commit }) =>
+        commit((unit) => openSample(unit, Object.assign({}, ...features().map(({ handlers }) => handlers)))),
     },
     chores: [deleteOldSamples],
   };

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Order } from '@ticket-inventory/core';
 import { addHours, addMinutes, subDays, subHours } from 'date-fns';
 import { listBarcodes } from '../barcodes';
-import type { Context } from '../platform/context';
+import type { Unit } from '../platform/context';
 import {
   type ListingKey,
   LISTINGS,
@@ -19,8 +19,8 @@ const SHARE_AFTER_FEES = 0.9;
 const HOURS_TO_DELIVER = 48;
 
 /** Plays the catalogue's sales, payouts and competitors' prices through the simulated marketplaces. */
-export async function trade(context: Context, play: Play, stock: Stock): Promise<void> {
-  const now = context.now();
+export async function trade(unit: Unit, play: Play, stock: Stock): Promise<void> {
+  const { now } = unit;
   const sold: { sale: SampleSale; order: Order }[] = [];
   for (const sale of SALES) {
     const listing = stock[sale.listing];
@@ -34,7 +34,7 @@ export async function trade(context: Context, play: Play, stock: Stock): Promise
         deadlineAt: sale.dueInHours ? addHours(now, sale.dueInHours) : addHours(at, HOURS_TO_DELIVER),
       },
     });
-    await settle(context, play, order, sale.outcome, addMinutes(at, 20));
+    await settle(unit, play, order, sale.outcome, addMinutes(at, 20));
     sold.push({ sale, order });
   }
   for (const [key, payout] of Object.entries(PAYOUTS)) {
@@ -55,23 +55,17 @@ export async function trade(context: Context, play: Play, stock: Stock): Promise
   }
 }
 
-async function settle(
-  context: Context,
-  play: Play,
-  order: Order,
-  outcome: SampleSale['outcome'],
-  at: Date,
-): Promise<void> {
+async function settle(unit: Unit, play: Play, order: Order, outcome: SampleSale['outcome'], at: Date): Promise<void> {
   const params = { id: order.id };
   const atMarketplace = { params: { marketplace: order.marketplace, externalOrderId: order.externalOrderId } };
   if (outcome === 'accepted') await play(at, 'acceptOrder', { params });
   if (outcome === 'rejected') await play(at, 'rejectOrder', { params, body: { reason: 'suspected_fraud' } });
   if (outcome === 'cancelled') await play(at, 'simulateCancel', atMarketplace);
-  if (outcome === 'fulfilled' || outcome === 'completed') await fulfil(context, play, order, at);
+  if (outcome === 'fulfilled' || outcome === 'completed') await fulfil(unit, play, order, at);
   if (outcome === 'completed') await play(addHours(at, HOURS_TO_DELIVER), 'simulateComplete', atMarketplace);
 }
 
-async function fulfil({ db }: Context, play: Play, order: Order, at: Date): Promise<unknown> {
+async function fulfil({ tx }: Unit, play: Play, order: Order, at: Date): Promise<unknown> {
   const params = { id: order.id };
   const reference = `SAMPLE${randomInt(1e7, 1e8)}`;
   switch (order.fulfilment.method) {
@@ -80,7 +74,7 @@ async function fulfil({ db }: Context, play: Play, order: Order, at: Date): Prom
     case 'physical':
       return play(at, 'createAirbill', { body: { orderId: order.id, carrier: 'FedEx', tracking: reference } });
     case 'barcode': {
-      const codes = await listBarcodes(db, order.accountId, order.listingId);
+      const codes = await listBarcodes(tx, order.accountId, order.listingId);
       const usable = codes.filter(
         ({ seat, status }) => status === 'unused' && (seat === null || order.seats.includes(seat)),
       );
