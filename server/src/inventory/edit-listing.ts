@@ -57,15 +57,16 @@ export async function editListing(
 
 async function pushEdit(unit: Unit, before: ListingRow, after: ListingRow): Promise<void> {
   const scope = { accountId: before.accountId, listingIds: [before.id] };
-  if (takesTicketsOffSale(before, after)) await requestPushes(unit, 'cut', scope);
+  if (mayTakeTicketsOffSale(before, after)) await requestPushes(unit, 'cut', scope);
   if (differ(before, after, PUBLISHED_FIELDS)) await publishListings(unit, scope);
   else if (after.price !== before.price) await requestPushes(unit, 'price', scope);
 }
 
-function takesTicketsOffSale(before: ListingRow, after: ListingRow): boolean {
+function mayTakeTicketsOffSale(before: ListingRow, after: ListingRow): boolean {
   return (
     (after.paused && !before.paused) ||
     after.quantityTotal < before.quantityTotal ||
+    differ(before, after, ['seatFrom', 'seatTo']) ||
     before.targets.some((target) => !after.targets.includes(target))
   );
 }
