@@ -50,12 +50,16 @@ describe.each(['viagogo', 'ticketevolution'] as const)('orders from %s', (market
     expect(await trader.order(fake.sell(3))).toMatchObject({ quantity: 3, seats: [], oversold: false });
   });
 
-  it('holds nothing for a sale that was cancelled before we heard of it', async () => {
+  it('holds nothing for a sale that was cancelled before we heard of it, and offers its seats again', async () => {
     const { trader, listing } = await liveStage(rig, marketplace);
     const id = fake.sell(2);
     fake.cancel(id);
     expect((await trader.order(id)).state).toBe('cancelled');
     expect((await trader.seller.listingOnce(listing.id)).quantityAvailable).toBe(4);
+    await trader.until(
+      () => fake.offered(),
+      (offer) => offer?.quantity === 4,
+    );
   });
 
   it('takes in every page of a burst of sales, after being told to wait', async () => {

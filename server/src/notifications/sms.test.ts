@@ -31,6 +31,13 @@ it('texts only what the member switched on, and says which channels the server h
   expect(seller.session.server).toMatchObject({ push: false, sms: true });
 });
 
+it('tells of a sale in one text', async () => {
+  const { seller, phone } = await withTexts(await (await server.signUp()).connect('stubhub'));
+  await seller.sell((await seller.addListing()).id);
+  await noticesSettled(server);
+  expect(gateway.sentTo(phone)).toMatchObject([{ coding: 0, text: expect.stringContaining('2 x Winter Classic') }]);
+});
+
 it.each([
   { coding: 0, body: '€5 off. '.repeat(40), count: 3 },
   { coding: 8, body: '東京🎟'.repeat(40), count: 3 },

@@ -84,3 +84,15 @@ it('lets nobody start or fulfil an oversold order, and never rejects it by itsel
   expect(await seller.orderOnce(params.id)).toMatchObject({ state: 'new', oversold: true, decision: null });
   expect((await seller.listingOnce(listing.id)).freeSeats).toEqual([3, 4]);
 });
+
+it('reopens a payout when one of its orders is rejected', async () => {
+  const { seller, order, params, answered, reject } = await ordered();
+  await seller.call('acceptOrder', { params });
+  const { id } = await seller.call('simulatePayout', {
+    params: { marketplace: 'stubhub' },
+    body: { amount: order.payoutExpected, externalOrderIds: [order.externalOrderId] },
+  });
+  await reject();
+  await answered();
+  expect(await seller.call('readPayout', { params: { id } })).toMatchObject({ state: 'discrepancy', orderIds: [] });
+});
