@@ -63,6 +63,15 @@ describe.each(['viagogo', 'ticketevolution'] as const)('calls to %s', (marketpla
     await expect(wholePoll(adapter.pollOrders)).rejects.toMatchObject({ kind: 'outage' });
   });
 
+  it('takes a refused order feed for lost access, which the seller is told of', async () => {
+    const { adapter } = await bareAdapter(rig, marketplace);
+    fake.host.spoilNext(POLL, { status: 403, body: { message: 'Insufficient scope.' } });
+    await expect(wholePoll(adapter.pollOrders)).rejects.toMatchObject({
+      kind: 'unauthorised',
+      message: expect.stringMatching(/^New orders cannot be read.*Insufficient scope/),
+    });
+  });
+
   it('repeats an accept or a reject without harm', async () => {
     const { adapter } = await bareAdapter(rig, marketplace);
     await adapter.publish(anOffer());

@@ -64,9 +64,19 @@ export function credentialsRefused(name: string): MarketplaceFailure {
   return new MarketplaceFailure('unauthorised', `${name} does not accept these credentials. Connect with new ones.`);
 }
 
+/** For `.catch` on the order feed. While that is refused sales go unseen, so the seller is told as of lost credentials. */
+export function feedRefused(failure: unknown): never {
+  if (!isRefusal(failure)) throw failure;
+  throw new MarketplaceFailure('unauthorised', `New orders cannot be read. ${failure.message}`);
+}
+
+export function isRefusal(failure: unknown): failure is MarketplaceFailure {
+  return failure instanceof MarketplaceFailure && failure.kind === 'refused';
+}
+
 /** For `.catch`, where a refusal only means that there is nothing to be had. */
 export function nullIfRefused(failure: unknown): null {
-  if (failure instanceof MarketplaceFailure && failure.kind === 'refused') return null;
+  if (isRefusal(failure)) return null;
   throw failure;
 }
 

@@ -1,6 +1,7 @@
 import { MARKETPLACE_NAMES } from '@ticket-inventory/core';
 import { MarketplaceFailure } from '../failure';
 import type { LiveMarketplace } from '../live-marketplace';
+import { feedRefused } from '../remote/api';
 import { lineTo, unseal } from '../remote/link';
 import { accept, reject } from './decisions';
 import { comparables } from './events';
@@ -34,7 +35,7 @@ export const ticketEvolution: LiveMarketplace = {
       lowerQuantity: (offer) => lowerQuantity(office, offer),
       reprice: (offer) => reprice(office, offer),
       delist: (offer) => delist(office, offer),
-      pollOrders: (cursor) => pollOrders(office, cursor),
+      pollOrders: (cursor) => pollOrders(office, cursor).catch(feedRefused),
       pollPayouts: (cursor) => pollPayouts(office, cursor),
       accept: (order) => accept(office, order),
       reject: (order, reason) => reject(office, order, reason),

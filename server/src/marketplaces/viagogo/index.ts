@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context';
 import type { ConnectionRow } from '../../platform/database/schema';
 import { MarketplaceFailure } from '../failure';
 import type { LiveMarketplace } from '../live-marketplace';
-import { RemoteApi } from '../remote/api';
+import { feedRefused, RemoteApi } from '../remote/api';
 import { exchange, type Reply } from '../remote/exchange';
 import { lineTo, type Link } from '../remote/link';
 import { AccessToken } from './access-token';
@@ -47,7 +47,7 @@ export function viagogoMarketplace(brand: Brand): LiveMarketplace {
         lowerQuantity: (offer) => lowerQuantity(api, offer),
         reprice: (offer) => reprice(api, offer),
         delist: (offer) => delist(api, offer),
-        pollOrders: (cursor) => pollOrders(link, cursor),
+        pollOrders: (cursor) => pollOrders(link, cursor).catch(feedRefused),
         pollPayouts: (cursor) => pollPayouts(link, cursor),
         accept: (order) => accept(api, order),
         reject: (order) => reject(api, order),

@@ -2,7 +2,7 @@ import { cents, sumCents } from '@ticket-inventory/core';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { z } from 'zod';
 import type { PayoutReport, Polled } from '../adapter';
-import { jsonOf, nullIfRefused } from '../remote/api';
+import { isRefusal, jsonOf, nullIfRefused } from '../remote/api';
 import { lenient, remoteId, remoteInstant, remoteText } from '../remote/fields';
 import type { Link } from '../remote/link';
 import { pollWindow } from '../remote/poll-window';
@@ -40,7 +40,10 @@ export function pollPayouts(link: Link, cursor: string | null): Promise<Polled<P
     now: context.now(),
     overlapMs: millisecondsInWeek,
     async readPage(since, page) {
-      const reply = await api.call('GET', page ?? '/payments');
+      const reply = await api.call('GET', page ?? '/payments').catch(async (failure: unknown) => {
+        if (!page && isRefusal(failure)) await warnSeller(link, `Payments cannot be read. ${failure.message}`);
+        throw failure;
+      });
       const { items, nextPage } = api.parse(halPage, reply);
       const reports: PayoutReport[] = [];
       for (const { id, created_at: createdAt } of items.flatMap((item) => listed.safeParse(item).data ?? [])) {

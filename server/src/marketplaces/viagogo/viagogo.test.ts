@@ -68,6 +68,13 @@ it('reads payments from every page, with their charges and credits', async () =>
   });
 });
 
+it('says so when the list of payments is refused', async () => {
+  const { adapter, warnings } = await bareAdapter(rig, 'viagogo');
+  fake.host.spoilNext(/payments/, { status: 403, body: { message: 'Insufficient scope.' } });
+  await expect(wholePoll(adapter.pollPayouts)).rejects.toMatchObject({ kind: 'refused' });
+  expect(await warnings()).toEqual(['Payments cannot be read. viagogo refused: Insufficient scope.']);
+});
+
 it('passes on a refusal’s words without the secret that they quote', async () => {
   const { adapter } = await bareAdapter(rig, 'viagogo');
   const body = { code: 'validation_failed', message: null, errors: { barcodes: ['SECRET1 is not valid.'] } };
