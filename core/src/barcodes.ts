@@ -1,4 +1,4 @@
-export const MAX_BARCODE_LENGTH = 4096;
+const MAX_BARCODE_LENGTH = 4096;
 export const BARCODE_STATUSES = ['unused', 'delivered', 'retired'] as const;
 export type BarcodeStatus = (typeof BARCODE_STATUSES)[number];
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { Endpoint } from './endpoint';
 import { byId, id, instant, marketplaceId, nothing, optionalText, pageOf, pageQuery, requiredText } from './fields';
 
-export const ROLES = ['owner', 'assistant'] as const;
+const ROLES = ['owner', 'assistant'] as const;
 export const NOTICE_TYPES = ['new_order', 'order_deadline', 'sync_error', 'price_change', 'payout_received'] as const;
 export type Role = (typeof ROLES)[number];
 export type NoticeType = (typeof NOTICE_TYPES)[number];

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { Endpoint } from './endpoint';
 import { instant, marketplaceId, optionalText, pageOf } from './fields';
 
-export const CONNECTION_STATUSES = ['connected', 'error', 'disconnected'] as const;
+const CONNECTION_STATUSES = ['connected', 'error', 'disconnected'] as const;
 export type ConnectionStatus = (typeof CONNECTION_STATUSES)[number];
 
 const marketplaceCard = z.object({

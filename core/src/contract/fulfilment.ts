@@ -6,7 +6,7 @@ import { orderCall, orderDetail } from './orders';
 
 export const MAX_AIRBILL_BYTES = 20 * 1024 * 1024;
 export const MAX_AIRBILL_PIXELS = 100_000_000;
-export const MAX_TRANSFER_REF_LENGTH = 2000;
+const MAX_TRANSFER_REF_LENGTH = 2000;
 export const NO_TRANSFER_REF = 'Enter the transfer’s confirmation number or link.';
 
 export const transferRefText = requiredText(MAX_TRANSFER_REF_LENGTH, NO_TRANSFER_REF);

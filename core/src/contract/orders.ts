@@ -5,7 +5,7 @@ import type { Endpoint } from './endpoint';
 import { eventSummary } from './events';
 import { byId, id, instant, marketplaceId, money, optionalText, pageOf, pageQuery, zoneStamp } from './fields';
 
-export const AIRBILL_FILE_TYPES = ['image/jpeg', 'application/pdf'] as const;
+const AIRBILL_FILE_TYPES = ['image/jpeg', 'application/pdf'] as const;
 export type AirbillFileType = (typeof AIRBILL_FILE_TYPES)[number];
 
 const airbill = z.object({

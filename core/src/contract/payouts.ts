@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { Endpoint } from './endpoint';
 import { byId, id, marketplaceId, money, optionalText, pageOf, pageQuery } from './fields';
 
-export const PAYOUT_STATES = ['unmatched', 'matched', 'reconciled', 'discrepancy'] as const;
+const PAYOUT_STATES = ['unmatched', 'matched', 'reconciled', 'discrepancy'] as const;
 export type PayoutState = (typeof PAYOUT_STATES)[number];
 
 export const payout = z.object({

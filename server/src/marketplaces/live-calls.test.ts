@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { anOffer, bareAdapter, orderFor, wholePoll } from './testing/bare-adapter';
-import { useFakes } from './testing/use-fakes';
+import { POLL, useFakes } from './testing/use-fakes';
 
 const rig = await useFakes();
-const POLL = /GET \/v\d\/(sales\/recentupdates|orders\?)/;
 
 describe.each(['viagogo', 'ticketevolution'] as const)('calls to %s', (marketplace) => {
   const fake = rig.fakes[marketplace];

@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { liveStage } from './testing/stage';
-import { useFakes } from './testing/use-fakes';
+import { POLL, useFakes } from './testing/use-fakes';
 
 const rig = await useFakes();
-const POLL = /GET \/v\d\/(sales\/recentupdates|orders\?)/;
 
 describe.each(['viagogo', 'ticketevolution'] as const)('orders from %s', (marketplace) => {
   const fake = rig.fakes[marketplace];

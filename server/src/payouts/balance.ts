@@ -15,8 +15,8 @@ export function stateOnMatching(amount: Cents, covered: readonly Covered[]): Pay
   return balanceOf(amount, covered).difference === 0 ? 'matched' : 'discrepancy';
 }
 
-/** Why no money is due for an order, or null if some is. */
+/** Why no money is due for an order, or null if some is. An oversold one that was completed was filled from elsewhere. */
 export function nothingDue({ state, oversold }: { state: OrderState; oversold: boolean }): string | null {
   if (state === 'rejected' || state === 'cancelled') return `was ${state}`;
-  return oversold ? 'is oversold' : null;
+  return oversold && state !== 'completed' ? 'is oversold' : null;
 }

@@ -2,10 +2,10 @@ import type { Feature } from '../platform/feature';
 import { listPayableOrders } from './candidates';
 import { matchPayout } from './match-payout';
 import { listPayouts, readPayout } from './read-payouts';
-import { flagPayout, rebalancePayout, reconcilePayout } from './settle-payout';
+import { flagPayout, reconcilePayout } from './settle-payout';
 
+export { rebalancePayout } from './settle-payout';
 export { takePayout } from './take-payout';
-export { rebalancePayout, reconcilePayout };
 
 export const payoutsFeature: Feature = {
   handlers: {

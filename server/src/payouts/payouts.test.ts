@@ -109,6 +109,15 @@ test('a reconciled payout reopens when one of its orders is cancelled', async ()
   });
 });
 
+test('an oversold order is payable only once the marketplace has completed it', async () => {
+  const seller = await newSeller();
+  const order = await seller.sell((await seller.addListing()).id, { quantity: 5, payoutExpected: '50.00' });
+  const payout = await pay(seller, '50.00', order);
+  expect(payout).toMatchObject({ state: 'unmatched', note: expect.stringContaining('is oversold') });
+  await seller.call('simulateComplete', { params: { marketplace: 'stubhub', externalOrderId: order.externalOrderId } });
+  expect(await seller.call('matchPayout', matching(payout, order))).toMatchObject({ state: 'matched' });
+});
+
 test('a payout that is reported twice is recorded and announced once, as first reported', async () => {
   const seller = await (await server.signUp()).connect('stubhub');
   const phone = await expo.addPhone(seller);

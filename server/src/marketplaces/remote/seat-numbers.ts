@@ -1,9 +1,3 @@
-import type { SeatRun } from '@ticket-inventory/core';
-
-export function seatNumbers([from, to]: SeatRun): number[] {
-  return Array.from({ length: to - from + 1 }, (_, index) => from + index);
-}
-
 /** The seats that a sale names, if they are one distinct number for each ticket. Otherwise it names none. */
 export function namedSeats(named: unknown[], quantity: number): number[] {
   const seats = new Set(named.filter((seat) => /^\d{1,6}$/.test(String(seat))).map(Number));

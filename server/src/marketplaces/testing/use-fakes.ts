@@ -7,6 +7,9 @@ import { FakeViagogo } from '../viagogo/testing/fake-viagogo';
 export const LIVE_MARKETPLACES = ['stubhub', 'viagogo', 'ticketevolution'] as const;
 export type Live = (typeof LIVE_MARKETPLACES)[number];
 
+/** Either API's call for changed orders. */
+export const POLL = /GET \/v\d\/(sales\/recentupdates|orders\?)/;
+
 export interface Rig {
   server: TestServer;
   fakes: { stubhub: FakeViagogo; viagogo: FakeViagogo; ticketevolution: FakeTicketEvolution };

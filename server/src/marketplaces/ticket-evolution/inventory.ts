@@ -1,11 +1,10 @@
-import type { TicketType } from '@ticket-inventory/core';
+import { seatsOf, type TicketType } from '@ticket-inventory/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { events, listings } from '../../platform/database/schema';
 import type { Offer, OfferRef, OfferTerms, Published } from '../adapter';
 import type { RemoteApi } from '../remote/api';
 import { dollarNumber, remoteId } from '../remote/fields';
-import { seatNumbers } from '../remote/seat-numbers';
 import { venueStart } from '../remote/venue-time';
 import { findEventId, ticketGroups } from './events';
 import type { Office } from './office';
@@ -90,11 +89,11 @@ async function remove(api: RemoteApi, id: string): Promise<boolean> {
 
 /** Its splits are a list of quantities, so they are sent again whenever the quantity changes. */
 function stockOf({ quantity, run, split }: OfferTerms): object {
-  const pairs = seatNumbers([1, quantity]).filter((count) => count % 2 === 0);
+  const pairs = seatsOf([[1, quantity]]).filter((count) => count % 2 === 0);
   const sizes = split === 'pairs' && pairs.length > 0 ? pairs : [quantity];
   return {
     quantity,
-    ...(run && { seats: seatNumbers(run).map((seat) => ({ seat })) }),
+    ...(run && { seats: seatsOf([run]).map((seat) => ({ seat })) }),
     ...(split === 'any' ? { split_type: 'ANY' } : { split_type: 'CUSTOM', split_override: sizes }),
   };
 }

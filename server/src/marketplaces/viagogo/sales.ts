@@ -1,4 +1,4 @@
-import { cents, TICKET_TYPES } from '@ticket-inventory/core';
+import { cents, seatsOf, TICKET_TYPES } from '@ticket-inventory/core';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
@@ -7,7 +7,7 @@ import type { OrderReport, Polled } from '../adapter';
 import { lenient, remoteId } from '../remote/fields';
 import type { Link } from '../remote/link';
 import { pollWindow } from '../remote/poll-window';
-import { namedSeats, seatNumbers } from '../remote/seat-numbers';
+import { namedSeats } from '../remote/seat-numbers';
 import { pauseForUnreadableSale, warnOfMissingPayout } from '../remote/warnings';
 import { buyerOf } from './buyer';
 import { halPage } from './hal';
@@ -48,7 +48,7 @@ async function reportsOf(link: Link, item: unknown): Promise<OrderReport[]> {
       listing: { listingId: ours.external_listing_id.toLowerCase() },
       status,
       quantity: sale.number_of_tickets,
-      seats: seatsOf(sale),
+      seats: soldSeats(sale),
       payoutExpected: sale.proceeds ?? cents(0),
       ...(await buyerOf(link, sale)),
       deadlineAt: (status === 'open' ? sale.confirm_by : null) ?? sale.ship_by,
@@ -62,9 +62,9 @@ async function reportsOf(link: Link, item: unknown): Promise<OrderReport[]> {
 }
 
 /** The seats on a sale's barcodes are the ones that it allocated, so they come before its seating. */
-function seatsOf({ barcodes, seating, number_of_tickets: quantity }: Sale): number[] {
+function soldSeats({ barcodes, seating, number_of_tickets: quantity }: Sale): number[] {
   const allocated = barcodes.map(({ seat }) => seat);
   const [from, to] = [Number(seating?.seat_from ?? NaN), Number(seating?.seat_to ?? seating?.seat_from)];
-  const block = to - from + 1 === quantity ? seatNumbers([from, to]) : [];
+  const block = to - from + 1 === quantity ? seatsOf([[from, to]]) : [];
   return [allocated, block].map((seats) => namedSeats(seats, quantity)).find((seats) => seats.length > 0) ?? [];
 }

@@ -1,4 +1,4 @@
-import { seatNumbers } from '../../remote/seat-numbers';
+import { seatsOf } from '@ticket-inventory/core';
 import { FakeHost } from '../../testing/fake-host';
 import { type FakeMarketplace, must, type Offered } from '../../testing/fake-marketplace';
 import { FakeAccount } from './fake-account';
@@ -80,7 +80,7 @@ export class FakeViagogo implements FakeMarketplace {
     const [listing] = this.listings.values();
     if (!listing?.number_of_tickets) return null;
     const { seat_from: from, seat_to: to } = listing.seating;
-    const seats = from ? seatNumbers([Number(from), Number(to)]) : [];
+    const seats = from ? seatsOf([[Number(from), Number(to)]]) : [];
     return { quantity: listing.number_of_tickets, price: listing.ticket_price.amount, seats };
   }
 
