@@ -78,6 +78,10 @@ it('asks before going live, shows refused credentials, and then has nothing simu
   expect((await seller.call('listListings')).items).toMatchObject([{ state: 'paused', quantityAvailable: 4 }]);
   expect(await page.evaluate('JSON.stringify(localStorage)')).not.toContain(credentials.clientSecret);
 
+  viagogo.revoke();
+  await seller.addListing({ targets: ['viagogo'] });
+  await button(page, 'Reconnect viagogo').click();
+  await button(page, 'Back').click();
   await button(page, 'Manage viagogo').click();
   await button(page, /^Replace credentials/).click();
   await expect(field(page, 'Client secret')).toHaveValue('');

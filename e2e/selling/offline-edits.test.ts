@@ -148,6 +148,9 @@ it('holds a refused new listing for review, sends the rest, and takes a fix', as
   await expect(page.getByRole('alert').filter({ hasText: /Refused: New listing.*already/ })).toBeVisible();
   await expectAccessible(page);
 
+  const again = page.waitForResponse((response) => response.request().method() === 'POST');
+  await button(page, 'Try again').click();
+  expect((await again).status()).toBe(409);
   await button(page, 'Fix').click();
   await fillIn(page, { Row: 'D' });
   await button(page, 'Save listing').click();

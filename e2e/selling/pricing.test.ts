@@ -42,7 +42,8 @@ it.each([
   await expect(shown(page, 'Prices changed: 1 of 1')).toBeVisible();
   await expectAccessible(page);
 
-  await page.goto(`/app/listing/${id}`);
+  await button(page, 'Preview').click();
+  await button(page, /Stays at/).click();
   await expect(shown(page, `$${price} each`)).toBeVisible();
   await expect(shown(page, `$100.00 → $${price}`)).toBeVisible();
   expect((await seller.listingOnce(id)).priceChanges).toMatchObject([{ oldPrice: '100.00', newPrice: price }]);

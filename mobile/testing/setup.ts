@@ -11,20 +11,18 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => require('./secure-store'));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 4 },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
-  requestPermissionsAsync: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
-  setBadgeCountAsync: jest.fn(),
-}));
+jest.mock('expo-notifications', () => require('./notificationCentre').expoNotifications);
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// react-native-modal still uses InteractionManager, which would be reported in every file that opens a sheet.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
+  const unlessKnown = (key: string, text: string): void =>
+    void (/^InteractionManager/.test(text) || warnOnce(key, text));
+  return { __esModule: true, default: unlessKnown };
+});
 // The real icon loads its font after rendering, outside any act().
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');

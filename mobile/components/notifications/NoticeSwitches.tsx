@@ -1,4 +1,4 @@
-import { NOTICE_TYPES, type NoticeType } from '@ticket-inventory/core';
+import { noticeTypesFor, type NoticeType } from '@ticket-inventory/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Section, SwitchRow, type IconName } from '@/components/ui';
@@ -16,10 +16,10 @@ const ICONS: Record<NoticeType, IconName> = {
 };
 
 export function NoticeSwitches(): ReactElement {
-  const { isOwner } = useProfile();
+  const { role } = useProfile().member;
   return (
     <>
-      {NOTICE_TYPES.filter((type) => isOwner || type !== 'payout_received').map((type) => (
+      {noticeTypesFor(role).map((type) => (
         <Section key={type} icon={ICONS[type]} title={t(`notifications.types.${type}`)}>
           <View className="-mt-1 flex-row flex-wrap gap-3">
             <ChannelSwitch type={type} channel="push" />

@@ -13,11 +13,13 @@ export interface Choice<Value> {
 interface ChoiceFieldProps<Value> extends Omit<FieldProps<Value>, 'value'> {
   value: Value | null | undefined;
   options: readonly Choice<Value>[];
+  /** Shares one line among short labels that would otherwise just overflow it. */
+  spread?: boolean;
 }
 
 /** One of a few alternatives, as chips. */
 export function ChoiceField<Value extends string | number>(props: ChoiceFieldProps<Value>): ReactElement {
-  const { value, onChange, options, disabled, ...frame } = props;
+  const { value, onChange, options, disabled, spread, ...frame } = props;
   return (
     <FieldFrame {...frame}>
       <View role="radiogroup" aria-label={frame.label} className="flex-row flex-wrap gap-2">
@@ -32,7 +34,7 @@ export function ChoiceField<Value extends string | number>(props: ChoiceFieldPro
               aria-checked={chosen}
               disabled={disabled}
               onPress={() => onChange(option.value)}
-              className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-xl border-[1.5px] px-3.5 py-2 active:opacity-70 ${chosen ? 'border-accent bg-brand-soft' : 'border-line bg-well'} ${disabled ? 'opacity-60' : ''}`}
+              className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-xl border-[1.5px] py-2 active:opacity-70 ${spread ? 'min-w-11 grow justify-center px-1' : 'px-3.5'} ${chosen ? 'border-accent bg-brand-soft' : 'border-line bg-well'} ${disabled ? 'opacity-60' : ''}`}
             >
               {option.icon && <Icon name={option.icon} size={16} colour={colour} />}
               <Text variant="smallStrong" colour={colour} className="shrink">

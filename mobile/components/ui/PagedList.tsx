@@ -46,9 +46,11 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       }
       ListHeaderComponent={
         stale || header ? (
-          <View className="gap-3 pb-3">
+          <View className="gap-3">
             {stale && <StaleNotice query={query} />}
             {header}
+            {/* Makes the gap above the first row, but none for a header that draws nothing. */}
+            <View />
           </View>
         ) : null
       }

@@ -14,7 +14,9 @@ interface PillProps {
 export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactElement {
   const { colour, fill } = tones[tone];
   return (
-    <View className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1 ${fill}`}>
+    <View
+      className={`max-w-full flex-row items-center gap-1 self-start rounded-full border border-transparent px-[9px] py-[3px] dark:border-white/15 ${fill}`}
+    >
       {icon && <Icon name={icon} size={13} colour={colour} />}
       <Text variant="caption" colour={colour} className="shrink">
         {label}

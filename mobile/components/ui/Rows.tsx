@@ -122,7 +122,7 @@ export function OptionRow({ selected, onPress, multiple, disabled, ...row }: Opt
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`rounded-2xl border px-3.5 py-2 active:opacity-70 ${selected ? 'border-accent bg-brand-soft' : 'border-line'} ${disabled ? 'opacity-50' : ''}`}
+      className={`rounded-2xl border px-3.5 py-2 active:opacity-70 ${selected ? 'border-accent bg-brand-soft' : 'border-line bg-card'} ${disabled ? 'opacity-50' : ''}`}
     >
       <Row {...row} trailing={tick} />
     </Pressable>

@@ -4,7 +4,6 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   save: 'Save',
-  done: 'Done',
   edit: 'Edit',
   delete: 'Delete',
   remove: 'Remove',

@@ -1,4 +1,4 @@
-/** Rows as places in a table of their distinct values. Listings repeat most of theirs, so this is a fifth of the size. */
+/** Rows as places in a table of their distinct values. Listings repeat most of theirs, so they shrink severalfold. */
 export interface PackedRows {
   fields: string[];
   values: unknown[];
