@@ -1,7 +1,7 @@
-import { type Cents, type Marketplace, SOLD_STATES } from '@ticket-inventory/core';
-import { and, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import type { Cents, Marketplace } from '@ticket-inventory/core';
+import { and, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../platform/database/database';
-import { events, listings, orders } from '../platform/database/schema';
+import { events, IS_SALE, listings, orders } from '../platform/database/schema';
 import type { Period } from './period';
 
 /** What one event sold on one marketplace. */
@@ -37,8 +37,8 @@ export function salesIn(db: Db, accountId: string, period: Period): Promise<Sale
 }
 
 function soldIn(accountId: string, { start, end }: Period): SQL | undefined {
-  const { createdAt, state } = orders;
-  return and(eq(orders.accountId, accountId), gte(createdAt, start), lt(createdAt, end), inArray(state, SOLD_STATES));
+  const { createdAt } = orders;
+  return and(eq(orders.accountId, accountId), gte(createdAt, start), lt(createdAt, end), IS_SALE);
 }
 
 /** The tickets available now that could have sold in the period: listed by its end, for an event not over before it. */

@@ -68,21 +68,26 @@ function isQueue({ state, view }: Query): boolean {
 function selectPage<Select extends PgSelect>(from: Select, query: Query): Select {
   const { state, view, marketplace, q, cursor } = query;
   const queue = isQueue(query);
+  const tab = state && !queue && sql`${state === 'cancelled' ? 'rejected' : state}`;
   const [sortColumn, direction, beyond] = queue ? [orders.queueAt, asc, sql`>`] : [orders.createdAt, desc, sql`<`];
+  // A tab is a range and part of the order, which only its own index gives. With `=`, the planner may walk every order.
+  const sortKey = [...(tab ? [orders.closedTab] : []), sortColumn, orders.id];
+  const position = [...(tab ? [tab] : []), value('after'), value('afterId')];
   const filters = [
     queue && isNotNull(orders.queueAt),
     state && (queue || state === 'cancelled') && eq(orders.state, value('state')),
-    state && !queue && eq(orders.closedTab, state === 'cancelled' ? 'rejected' : state),
+    tab && sql`${orders.closedTab} >= ${tab}`,
+    tab && !cursor && sql`${orders.closedTab} <= ${tab}`,
     view === 'attention' && sql`${orders.queueAt} <= ${value('dueBy')}`,
     view === 'unpaid' && sql`${orders.state} = 'completed' and ${orders.payoutId} is null`,
     marketplace && eq(orders.marketplace, value('marketplace')),
     q &&
       sql`${orders.id} in (select ${orderSearch.orderId} from ${orderSearch} where ${orderSearch.words} like ${value('words')})`,
-    cursor && sql`(${sortColumn}, ${orders.id}) ${beyond} (${value('after')}, ${value('afterId')})`,
+    cursor && sql`${sortKey} ${beyond} ${position}`,
   ];
   return from
     .where(and(eq(orders.accountId, value('accountId')), ...filters.map((filter) => filter || undefined)))
-    .orderBy(direction(sortColumn), direction(orders.id))
+    .orderBy(...sortKey.map(direction))
     .limit(value('limit'));
 }
 

@@ -38,25 +38,43 @@ export async function listPayouts(
     )
     .orderBy(desc(payouts.receivedAt), desc(payouts.id))
     .limit(limit + 1);
-  const ids = rows.map((row) => row.id);
   const covered = await db
-    .select({ id: orders.id, payoutId: orders.payoutId, payoutExpected: orders.payoutExpected })
+    .select({
+      payoutId: orders.payoutId,
+      orderIds: sql<string[]>`json_agg(${orders.id} order by ${orders.id})`,
+      payoutExpected: sql`sum(${orders.payoutExpected})`.mapWith(orders.payoutExpected),
+    })
     .from(orders)
-    .where(inArray(orders.payoutId, ids))
-    .orderBy(orders.id);
-  const ordersOf = (row: PayoutRow): typeof covered => covered.filter((order) => order.payoutId === row.id);
+    .where(
+      inArray(
+        orders.payoutId,
+        rows.map((row) => row.id),
+      ),
+    )
+    .groupBy(orders.payoutId);
+  const byPayout = new Map(covered.map((sum) => [sum.payoutId, sum]));
   return toPage(
     rows,
     limit,
     (row) => [row.receivedAt, row.id],
-    (row) => payoutView(row, ordersOf(row)),
+    (row) => {
+      const sum = byPayout.get(row.id);
+      return payoutView(row, sum?.orderIds ?? [], sum ? [sum] : []);
+    },
   );
 }
 
 export async function readPayout(db: Db, accountId: string, payoutId: string): Promise<PayoutDetail> {
   const payout = await ownPayout(db, accountId, payoutId);
   const covered = await db.select(PAYABLE_COLUMNS).from(orders).where(eq(orders.payoutId, payoutId)).orderBy(orders.id);
-  return { ...payoutView(payout, covered), orders: covered.map(payableView) };
+  return {
+    ...payoutView(
+      payout,
+      covered.map((order) => order.id),
+      covered,
+    ),
+    orders: covered.map(payableView),
+  };
 }
 
 export async function ownPayout(db: Db, accountId: string, payoutId: string): Promise<PayoutRow> {
@@ -73,7 +91,7 @@ function isOwn(accountId: string, payoutId: string): SQL | undefined {
   return and(eq(payouts.id, payoutId), eq(payouts.accountId, accountId));
 }
 
-function payoutView(row: PayoutRow, covered: readonly { id: string; payoutExpected: Cents }[]): Payout {
+function payoutView(row: PayoutRow, orderIds: string[], covered: readonly { payoutExpected: Cents }[]): Payout {
   const { accountId, marketplace, simulated, externalPayoutId, receivedAt, adjustments, state, note } = row;
   const { expected, difference } = balanceOf(row.amount, covered);
   return {
@@ -81,6 +99,6 @@ function payoutView(row: PayoutRow, covered: readonly { id: string; payoutExpect
     amount: moneyText(row.amount),
     expected: moneyText(expected),
     difference: moneyText(difference),
-    orderIds: covered.map((order) => order.id),
+    orderIds,
   };
 }

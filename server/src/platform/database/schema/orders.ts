@@ -1,13 +1,14 @@
-import type {
-  Airbill,
-  DeliveryProgress,
-  EventSummary,
-  HistoryEntry,
-  Marketplace,
-  Order,
-  OrderState,
-  RejectReason,
-  TicketType,
+import {
+  type Airbill,
+  type DeliveryProgress,
+  type EventSummary,
+  type HistoryEntry,
+  type Marketplace,
+  type Order,
+  type OrderState,
+  type RejectReason,
+  SOLD_STATES,
+  type TicketType,
 } from '@ticket-inventory/core';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
@@ -38,6 +39,9 @@ export interface StoredHistoryEntry extends Omit<HistoryEntry, 'detail'> {
   /** The revision that this change made. */
   revision?: number;
 }
+
+/** Spelt out, since a partial index serves only the queries whose text shows that they fit it. */
+export const IS_SALE = sql.raw(`"orders"."state" in (${SOLD_STATES.map((state) => `'${state}'`).join(', ')})`);
 
 export const orders = pgTable(
   'orders',
@@ -121,6 +125,24 @@ export const orders = pgTable(
     index('orders_unpaid_index')
       .on(table.accountId, table.createdAt, table.id)
       .where(sql`${table.state} = 'completed' and ${table.payoutId} is null`),
+    index().on(table.accountId, table.marketplace, table.createdAt, table.id),
+    index('orders_payable_index')
+      .on(table.connectionId, table.createdAt, table.id)
+      .where(sql`${IS_SALE} and ${table.payoutId} is null`),
+    // It holds all that analytics reads, so a year's report never visits the wide rows.
+    index('orders_sales_index')
+      .on(
+        table.accountId,
+        table.createdAt,
+        table.eventId,
+        table.marketplace,
+        table.simulated,
+        table.quantity,
+        table.payoutExpected,
+        table.costEach,
+        table.listedAt,
+      )
+      .where(IS_SALE),
     index()
       .on(table.connectionId, table.sendAt)
       .where(sql`${table.sendAt} is not null`),

@@ -1,0 +1,3 @@
+CREATE INDEX "orders_account_id_marketplace_created_at_id_index" ON "orders" USING btree ("account_id","marketplace","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_payable_index" ON "orders" USING btree ("connection_id","created_at","id") WHERE "orders"."state" in ('accepted', 'fulfilled', 'completed') and "orders"."payout_id" is null;--> statement-breakpoint
+CREATE INDEX "orders_sales_index" ON "orders" USING btree ("account_id","created_at","event_id","marketplace","simulated","quantity","payout_expected","cost_each","listed_at") WHERE "orders"."state" in ('accepted', 'fulfilled', 'completed');
