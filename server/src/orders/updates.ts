@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { OrderReport } from '../marketplaces';
-import { rebalancePayout } from '../payouts';
+import { nothingDue, rebalancePayout } from '../payouts';
 import type { Unit } from '../platform/context';
 import type { OrderRow } from '../platform/database/schema';
 import { withReportedDetails, withReportedTickets } from './amendments';
@@ -22,7 +22,9 @@ export async function updateOrder(unit: Unit, known: OrderRow, report: OrderRepo
     : amend(unit, listing, before, report));
   if (isDeepStrictEqual(before, after)) return before;
   await saveOrders(unit.tx, [after]);
-  if (after.payoutId) await rebalancePayout(unit, after.payoutId);
+  // Any other change leaves the payout as the owner marked it.
+  if (after.payoutId && (after.payoutExpected !== before.payoutExpected || nothingDue(after)))
+    await rebalancePayout(unit, after.payoutId);
   return after;
 }
 

@@ -5,6 +5,7 @@ import { listPayouts, readPayout } from './read-payouts';
 import { flagPayout, reconcilePayout } from './settle-payout';
 
 export { rebalancePayout } from './settle-payout';
+export { nothingDue } from './balance';
 export { takePayout } from './take-payout';
 
 export const payoutsFeature: Feature = {

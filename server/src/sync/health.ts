@@ -6,6 +6,8 @@ import type { Context, Unit } from '../platform/context';
 import { type ConnectionRow, connections } from '../platform/database/schema';
 import type { Lane } from './lane';
 
+const BLIP_SECONDS = 60;
+
 /** Keeps the marketplace's card true after a round. One that made no call has learned nothing. */
 export async function recordHealth(context: Context, connection: ConnectionRow, lanes: readonly Lane[]): Promise<void> {
   if (connection.status === 'disconnected' || !lanes.some(({ called }) => called)) return;
@@ -33,10 +35,15 @@ export async function recordHealth(context: Context, connection: ConnectionRow, 
       })
       .where(and(eq(connections.id, connection.id), ne(connections.status, 'disconnected'), notReconnected))
       .returning({ id: connections.id });
-    if (recorded.length > 0 && revoked && connection.status !== 'error')
-      await announceTrouble(unit, connection, revoked.message);
+    if (recorded.length > 0 && trouble && (revoked ? connection.status !== 'error' : missingSales(connection, now)))
+      await announceTrouble(unit, connection, trouble.message);
   });
   if (!unchanged || !connection.lastSyncAt) context.hints.send(connection.accountId, ['marketplaces']);
+}
+
+/** A polled marketplace has been silent for longer than a blip, so it may have sold seats that we still offer. */
+function missingSales({ pollOrdersAt, lastSyncAt }: ConnectionRow, now: Date): boolean {
+  return pollOrdersAt !== null && lastSyncAt !== null && differenceInSeconds(now, lastSyncAt) > BLIP_SECONDS;
 }
 
 /** One notice for an outage, however many listings it touches, and another only after an hour. */
