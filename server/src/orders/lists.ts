@@ -2,37 +2,22 @@ import { DUE_SOON_HOURS, id, instant, type Order, type Page, type Parsed } from 
 import { addHours } from 'date-fns';
 import { and, asc, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
-import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
-import { packedRow } from '../platform/database/packed';
 import { prepared } from '../platform/database/prepared';
-import { type OrderRow, orders, orderSearch } from '../platform/database/schema';
+import { orders, orderSearch } from '../platform/database/schema';
 import { containing, readCursor, toPage } from '../platform/http/paging';
-import { orderView } from './views';
+import { keepView, type KeptView, VERSION, VERSIONED_ROW, viewsOf } from './kept-views';
 
 type Query = Parsed<'listOrders', 'query'>;
 
-interface Entry {
-  view: Order;
-  queueAt: string | undefined;
-}
-
-// PostgreSQL changes a row's xmin at every write, so a view kept under it cannot go stale.
-const rowVersion = sql<string>`${orders.id} || ':' || ${orders}.xmin`;
-const versionsIn = (db: Db) => db.select({ version: rowVersion }).from(orders).$dynamic();
-const rowsIn = (db: Db) =>
-  db
-    .select({ version: rowVersion, order: packedRow(orders) })
-    .from(orders)
-    .$dynamic();
-const entries = new LRUCache<string, Entry>({ max: 5000 });
+const versionsIn = (db: Db) => db.select(VERSION).from(orders).$dynamic();
+const rowsIn = (db: Db) => db.select(VERSIONED_ROW).from(orders).$dynamic();
 const statements = new Map<string, (db: Db, values: Record<string, unknown>) => Promise<{ version: string }[]>>();
 const CURSOR = z.tuple([instant.refine((at) => at >= '0001'), id]);
 const value = sql.placeholder;
 
-/** Members refetch the same pages all day, so whole rows are read only for a page on which something changed. */
 export async function listOrders({ db, now }: Context, accountId: string, query: Query): Promise<Page<Order>> {
   const { state, view, marketplace, q, cursor, limit } = query;
   const [after, afterId] = readCursor(cursor, CURSOR) ?? [];
@@ -52,9 +37,9 @@ export async function listOrders({ db, now }: Context, accountId: string, query:
   // A search is planned for its own words each time.
   if (!q) statements.set(shape, statement);
   const rows = await (q ? selectPage(versionsIn(db), query).execute(values) : statement(db, values));
-  const page =
-    cachedEntries(rows.map(({ version }) => version)) ?? remember(await selectPage(rowsIn(db), query).execute(values));
-  const sortKey = ({ view: order, queueAt = '' }: Entry): string[] => [
+  const versions = rows.map(({ version }) => version);
+  const page = (await viewsOf(db, versions)) ?? (await selectPage(rowsIn(db), query).execute(values)).map(keepView);
+  const sortKey = ({ view: order, queueAt = '' }: KeptView): string[] => [
     isQueue(query) ? queueAt : order.createdAt,
     order.id,
   ];
@@ -89,17 +74,4 @@ function selectPage<Select extends PgSelect>(from: Select, query: Query): Select
     .where(and(eq(orders.accountId, value('accountId')), ...filters.map((filter) => filter || undefined)))
     .orderBy(...sortKey.map(direction))
     .limit(value('limit'));
-}
-
-function cachedEntries(versions: readonly string[]): Entry[] | undefined {
-  const page = versions.map((version) => entries.get(version));
-  return page.every((entry) => entry !== undefined) ? page : undefined;
-}
-
-function remember(rows: readonly { version: string; order: OrderRow }[]): Entry[] {
-  return rows.map(({ version, order }) => {
-    const entry = { view: orderView(order), queueAt: order.queueAt?.toISOString() };
-    entries.set(version, entry);
-    return entry;
-  });
 }
