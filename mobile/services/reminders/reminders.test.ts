@@ -1,25 +1,14 @@
 import type { Order } from '@ticket-inventory/core';
-import type { NotificationRequestInput } from 'expo-notifications';
+import { centre } from '@/testing/notificationCentre';
 import { sampleOrder } from '@/testing/sampleOrder';
 import { setReminders } from './device-alerts';
 import { planReminders } from './plan';
 
-const mockScheduled = new Map<string | undefined, NotificationRequestInput>();
-
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual<object>('expo-notifications/build/Notifications.types'),
-  setNotificationHandler: () => {},
-  getAllScheduledNotificationsAsync: async () => [...mockScheduled.values()],
-  scheduleNotificationAsync: async (request: NotificationRequestInput) =>
-    mockScheduled.set(request.identifier, request),
-  cancelScheduledNotificationAsync: async (identifier: string) => mockScheduled.delete(identifier),
-}));
-
 const NOON = new Date('2027-07-10T12:00:00Z');
 const remind = (...orders: Order[]) => setReminders(planReminders(orders, NOON));
-const scheduled = () => [...mockScheduled.values()];
+const scheduled = () => [...centre.scheduled.values()];
 
-beforeEach(() => mockScheduled.clear());
+beforeEach(() => centre.scheduled.clear());
 
 it('schedules a reminder two hours before the deadline, as a delay that no wrong phone clock can shift', async () => {
   await remind(sampleOrder());
