@@ -27,9 +27,53 @@ it('opens on New, soonest first, and leads to the orders that need attention fro
 
   await tab(page, 'Completed').click();
   await expect(shown(page, 'No completed orders')).toBeVisible();
-  await button(page, 'Needs attention: 1 overdue · 1 due within 2h').click();
+  const strip = button(page, 'Needs attention: 1 overdue · 1 due within 2h');
+  await expect(strip).toBeVisible();
+  for (const name of ['Payments', 'Analytics', 'More', 'Inventory']) {
+    await tab(page, name).click();
+    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+    await expect(strip).toBeVisible();
+  }
+  await strip.click();
   await expect(rows(page)).toHaveText([/LATE.*Overdue 1\dm/, /URGENT/]);
   await expectAccessible(page);
+});
+
+it('keeps its place in a long queue, and mounts no more of it, while an order or another tab is open', async () => {
+  const seller = await (await app.signUp()).connect('stubhub');
+  const { id } = await seller.addLiveListing({ quantityTotal: 40 });
+  for (let n = 0; n < 40; n++) {
+    await seller.sell(id, { quantity: 1, externalOrderId: `PLACE-${n}`, deadlineAt: inMinutes(600 + n) });
+  }
+  const page = await app.open({ as: seller, path: '/orders' });
+  const last = rows(page).filter({ hasText: 'PLACE-39' });
+  await rows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(last).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+
+  await last.click();
+  await expect(shown(page, 'History')).toBeVisible();
+  expect(await page.getByTestId('order-row').count()).toBeLessThan(25);
+  await button(page, 'Back').click();
+  await tab(page, 'More').click();
+  await expect(button(page, /^Marketplaces/)).toBeVisible();
+  await tab(page, 'Orders').click();
+  await expect(last).toBeInViewport();
+});
+
+it('counts an order that falls due while there is no signal', async () => {
+  const seller = await (await app.signUp()).connect('stubhub');
+  await orderOf(seller, 'mobile', { deadlineAt: inMinutes(150) });
+  const page = await app.open({ as: seller, path: '/orders' });
+  await expect(rows(page)).toContainText('Soon');
+  await goOffline(page);
+
+  await page.evaluate('const real = Date.now; Date.now = () => real() + 3_600_000');
+  await button(page, 'Needs attention: 1 due within 2h').click();
+  await expect(page.getByRole('tab', { name: 'Needs attention, 1' })).toBeVisible();
+  await expect(rows(page)).toContainText('Urgent');
 });
 
 it('searches every tab by order number, buyer or event', async () => {

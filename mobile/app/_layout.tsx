@@ -1,4 +1,5 @@
 import '@/theme/global.css';
+import '@/theme/covered-screens.css';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';

@@ -72,6 +72,7 @@ export function ShipmentFields({ orderId, shipment, errors, onChange }: Shipment
       {theirs && reading.mistyped && <Notice tone="warning" message={t('fulfil.airbill.mistyped', { carrier })} />}
       {!!usedOn && <Notice tone="warning" message={t('fulfil.reused', { number: usedOn })} />}
       <ChoiceField
+        spread
         label={t('fulfil.airbill.carrier')}
         options={[
           ...CARRIERS.map((value) => ({ value, label: value })),

@@ -49,7 +49,7 @@ export function ManageSheet({ barcode, onClosed }: { barcode: Barcode; onClosed:
       title={`${seatLabel(barcode.seat)} · ${endingOf(barcode)}`}
       submit={delivered ? replacing : removing}
       cancelLabel={t('common.close')}
-      error={replace.error ?? remove.error ?? reveal.error}
+      error={remove.error ?? reveal.error}
       onClose={() => setVisible(false)}
       onClosed={onClosed}
     >
@@ -69,12 +69,18 @@ export function ManageSheet({ barcode, onClosed }: { barcode: Barcode; onClosed:
           .map(({ by, at }) => t('barcodes.manage.seenBy', { by, time: phoneTime(at) }))
           .join('\n') || t('barcodes.manage.revealHint')}
       </Text>
-      {delivered && <NewCode value={code} onChange={setCode} />}
+      {delivered && <NewCode value={code} error={replace.error?.message} onChange={setCode} />}
     </Sheet>
   );
 }
 
-function NewCode({ value, onChange }: { value: string; onChange: (code: string) => void }): ReactElement {
+interface NewCodeProps {
+  value: string;
+  error?: string;
+  onChange: (code: string) => void;
+}
+
+function NewCode({ value, error, onChange }: NewCodeProps): ReactElement {
   const [scanning, setScanning] = useState(false);
   const sight = (code: string): void => {
     onChange(code);
@@ -88,6 +94,7 @@ function NewCode({ value, onChange }: { value: string; onChange: (code: string) 
       label={t('barcodes.manage.newCode')}
       hint={t('barcodes.manage.replaceHint')}
       value={value}
+      error={error}
       onChange={onChange}
       trailing={<IconButton icon="scan" label={t('barcodes.manage.scanNew')} onPress={() => setScanning(true)} />}
     />

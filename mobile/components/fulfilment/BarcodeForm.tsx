@@ -51,7 +51,7 @@ function Selecting({ work, codes }: { work: Work; codes: Barcode[] }): ReactElem
         {shown.map(({ barcode, ...row }) =>
           barcode ? (
             <View key={row.id} className="flex-row items-center">
-              <View className="flex-1">
+              <View className="flex-1 rounded-2xl bg-card">
                 <OptionRow
                   multiple
                   title={seatLabel(barcode.seat)}
@@ -64,7 +64,9 @@ function Selecting({ work, codes }: { work: Work; codes: Barcode[] }): ReactElem
               <ManageButton barcode={barcode} onPress={() => setManaged(barcode)} />
             </View>
           ) : (
-            <UnfilledSeat key={row.id} listingId={order.listingId} row={row} target={target} onAim={selection.aimAt} />
+            <View key={row.id} className={rows.some((other) => other.barcode) ? 'pr-11' : ''}>
+              <UnfilledSeat listingId={order.listingId} row={row} target={target} onAim={selection.aimAt} />
+            </View>
           ),
         )}
         {shown.length < rows.length && (
@@ -77,12 +79,14 @@ function Selecting({ work, codes }: { work: Work; codes: Barcode[] }): ReactElem
   );
 }
 
-function Tally({ order: { seats, quantity }, selection }: { order: Order; selection: BarcodeSelection }): ReactElement {
-  const { selectedIds, suggestedIds, select } = selection;
+function Tally({ order: { quantity }, selection }: { order: Order; selection: BarcodeSelection }): ReactElement {
+  const { selectedIds, suggested, select } = selection;
+  const suggestedIds = suggested.map(({ id }) => id);
+  const seats = suggested.flatMap(({ seat }) => seat ?? []);
   const selectAll =
     seats.length > 0
-      ? t('fulfil.barcodes.selectSeats', { count: quantity, seats: formatSeats(seats) })
-      : t('fulfil.barcodes.selectFirst', { quantity });
+      ? t('fulfil.barcodes.selectSeats', { count: seats.length, seats: formatSeats(seats) })
+      : t('fulfil.barcodes.selectFirst', { quantity: suggested.length });
   return (
     <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-2">
       <Text aria-live="polite" variant="heading" colour={selectedIds.length === quantity ? 'brand' : 'ink'}>

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { marketplaceOf, placeOf, ticketsOf } from '@/components/orders/orderText';
+import { useRef, type ReactElement } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { marketplaceOf, placeInWords, ticketsOf } from '@/components/orders/orderText';
 import { Recipient } from '@/components/orders/Recipient';
 import { Button, Card, Notice, OptionRow, Section } from '@/components/ui';
 import { useDelivery } from '@/hooks/fulfilment/useDelivery';
@@ -18,16 +19,24 @@ export function TransferForm({ work, claiming }: FormProps): ReactElement {
   const body = { method: 'mobile', transferRef, revision: draft.seen.revision } as const;
   const sentence = t('fulfil.transfer.confirm', {
     tickets: ticketsOf(order),
-    place: placeOf(order, ', '),
+    place: placeInWords(order),
     recipient: order.buyerTransferEmail ?? t('fulfil.transfer.unnamedRecipient', { marketplace: marketplaceOf(order) }),
   });
 
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const submit = (): void => {
+    // On a small phone the field and the sentence start out of sight.
+    if (problem) scroller.current?.scrollToEnd();
+    void delivery.submit(problem ? null : { params: { id: order.id }, body });
+  };
+
   return (
     <WorkBody
+      scroller={scroller}
       work={work}
       action={delivery}
       problem={delivery.tried ? problem : null}
-      onSubmit={() => void delivery.submit(problem ? null : { params: { id: order.id }, body })}
+      onSubmit={submit}
     >
       {claiming.standing === 'untold' && (
         <Notice tone="warning" message={t('orders.claim.unclaimed')}>

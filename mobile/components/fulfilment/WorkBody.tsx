@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardStickyView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionFeedback } from '@/components/orders/ActionFeedback';
 import { DeliveryNotice, FinishOnSiteNotice } from '@/components/orders/DeliveryNotice';
@@ -16,18 +16,20 @@ interface WorkBodyProps {
   problem?: string | null;
   submitLabel?: string;
   onSubmit: () => void;
+  scroller?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** A fulfilment form's scrolling fields, with its button pinned above the keyboard. */
-export function WorkBody({ work, action, problem, submitLabel, onSubmit, children }: WorkBodyProps): ReactElement {
+export function WorkBody(props: WorkBodyProps): ReactElement {
+  const { work, action, problem, submitLabel, onSubmit, scroller, children } = props;
   const { order, draft } = work;
   const { bottom } = useSafeAreaInsets();
   const online = useOnline();
   const label = order.finishOnSite ? t('fulfil.record') : (submitLabel ?? t('fulfil.submit'));
   return (
     <>
-      <ScrollBody>
+      <ScrollBody ref={scroller}>
         <DeliveryNotice order={order} />
         <FinishOnSiteNotice order={order} />
         {children}

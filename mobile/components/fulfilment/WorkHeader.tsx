@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Countdown } from '@/components/orders/Countdown';
 import { StatePill } from '@/components/orders/OrderPills';
-import { eventStartOf } from '@/components/orders/orderText';
-import { Seating } from '@/components/orders/Seating';
+import { eventStartOf, placeOf, ticketsOf } from '@/components/orders/orderText';
+import { Phrases } from '@/components/orders/Phrases';
 import { Header, Text } from '@/components/ui';
 import { t } from '@/i18n';
 
@@ -24,7 +24,12 @@ export function WorkHeader({ order }: { order: Order }): ReactElement {
         <Text variant="small" colour="on-solid" maxFontSizeMultiplier={1.3}>
           {eventStartOf(order)}
         </Text>
-        <Seating order={order} colour="on-solid" maxFontSizeMultiplier={1.3} />
+        <Phrases
+          variant="smallStrong"
+          colour="on-solid"
+          maxFontSizeMultiplier={1.3}
+          of={[ticketsOf(order), ...placeOf(order)]}
+        />
       </View>
     </Header>
   );

@@ -7,7 +7,7 @@ import { toast } from '@/services/toast';
 interface ConfirmedWriteProps {
   call: 'completeOrder' | 'releaseOrder';
   orderId: string;
-  button: Omit<ButtonProps, 'onPress'>;
+  button: Omit<ButtonProps, 'onPress' | 'disabled'>;
   title: string;
   message: string;
   confirm: string;
@@ -31,7 +31,7 @@ export function ConfirmedWrite({
   };
   return (
     <>
-      <Button {...button} disabled={button.disabled || !online} onPress={() => setAsking(true)} />
+      <Button {...button} disabled={!online} onPress={() => setAsking(true)} />
       <Sheet
         {...question}
         visible={asking}

@@ -61,6 +61,12 @@ function SentBarcodes({ order }: { order: Order }): ReactElement {
   const lines = useSentBarcodes(order).map((code) => `${seatLabel(code.seat)}: ${endingOf(code)}`);
   const count = t('fulfil.barcodes.delivered', { count: order.fulfilment.barcodeIds.length });
   return (
-    <Fact icon="qr-code-outline" tone="neutral" label={t('barcodes.title')} value={count} hint={lines.join('\n')} />
+    <Fact
+      icon="qr-code-outline"
+      tone="neutral"
+      label={t('fulfil.barcodes.sent')}
+      value={count}
+      hint={lines.join('\n')}
+    />
   );
 }

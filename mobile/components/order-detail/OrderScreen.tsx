@@ -45,7 +45,7 @@ export function OrderScreen({ order }: { order: ShownOrder }): ReactElement {
         <Fact
           icon={METHOD_ICONS[method]}
           label={`${ticketsOf(order)} · ${t(`orders.method.${method}`)}`}
-          value={placeOf(order)}
+          value={placeOf(order).join('\n')}
         />
         <Fact
           icon="cash-outline"

@@ -5,8 +5,8 @@ import { Card, IconTile, Text } from '@/components/ui';
 import { t } from '@/i18n';
 import { Countdown } from './Countdown';
 import { FlagPills, StatePill } from './OrderPills';
-import { eventStartOf, marketplaceOf, METHOD_ICONS } from './orderText';
-import { Seating } from './Seating';
+import { eventStartOf, marketplaceOf, METHOD_ICONS, placeOf, ticketsOf } from './orderText';
+import { Phrases } from './Phrases';
 
 interface OrderCardProps {
   order: Order;
@@ -34,8 +34,8 @@ export function OrderCard({ order, showState, onPress }: OrderCardProps): ReactE
           <Text variant="small" colour="muted">
             {eventStartOf(order)}
           </Text>
-          <Seating order={order} />
-          <Text variant="small" colour="muted">{`${marketplaceOf(order)} · ${order.externalOrderId}`}</Text>
+          <Phrases variant="smallStrong" of={[ticketsOf(order), ...placeOf(order)]} />
+          <Phrases variant="small" colour="muted" of={[marketplaceOf(order), order.externalOrderId]} />
         </View>
       </View>
       <View className="-mb-1 flex-row flex-wrap items-center gap-1.5 border-t border-line pt-2.5">

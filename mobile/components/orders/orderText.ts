@@ -24,19 +24,16 @@ export function ticketsOf(order: Order): string {
   return t('orders.tickets', { count: order.quantity });
 }
 
-/** "Sec 112 · Row F · Seats 1–2" */
-export function placeOf(order: Order, separator = ' · '): string {
-  return [rowOf(order, separator), seatRangeOf(order)].filter(Boolean).join(separator);
+/** "Sec 112 · Row F" and, unless it is general admission, "Seats 1–2". */
+export function placeOf({ section, row, seats }: Order, separator = ' · '): string[] {
+  const where = t('orders.place.section', { section }) + (row ? separator + t('orders.place.row', { row }) : '');
+  if (seats.length === 0) return [where];
+  return [where, t('orders.place.seats', { count: seats.length, seats: formatSeats(seats) })];
 }
 
-/** "Sec 112 · Row F" */
-export function rowOf({ section, row }: Order, separator = ' · '): string {
-  return t('orders.place.section', { section }) + (row ? separator + t('orders.place.row', { row }) : '');
-}
-
-/** Empty for general admission. */
-export function seatRangeOf({ seats }: Order): string {
-  return seats.length > 0 ? t('orders.place.seats', { count: seats.length, seats: formatSeats(seats) }) : '';
+/** The same, to stand inside a sentence. */
+export function placeInWords(order: Order): string {
+  return placeOf(order, ', ').join(', ');
 }
 
 export function eventStartOf({ event }: Order): string {

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useQueuedBarcodes } from '@/hooks/useQueuedBarcodes';
 import { useWrite } from '@/hooks/useWrite';
 import { t } from '@/i18n';
-import { api, CallFailure } from '@/services/api';
+import { api } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { createSightingFilter } from '@/services/scanner/sightings';
 import { online } from '@/services/state';
@@ -71,7 +71,7 @@ export function useCodeIntake({ listingId, seat, onLookedUp, onAdded }: IntakeOp
     if (working.current) return false;
     working.current = true;
     setBusy(true);
-    const result = await step().catch(refusalReceipt);
+    const result = await step().catch(({ message }: Error): Receipt => ({ taken: false, message }));
     haptics[result.taken ? 'success' : 'failure']();
     setReceipt(result);
     setBusy(false);
@@ -96,9 +96,4 @@ async function lookUp(typed: string): Promise<CallAnswer<'findBarcode'>['match']
   const { data: code, error } = barcodeText.safeParse(typed);
   if (code === undefined) throw new Error(error.issues[0]?.message);
   return online.get() ? (await api.call('findBarcode', { body: { code } })).match : null;
-}
-
-function refusalReceipt(failure: Error): Receipt {
-  const duplicate = failure instanceof CallFailure && failure.code === 'duplicate_barcode';
-  return { taken: false, title: duplicate ? t('barcodes.entry.duplicate') : undefined, message: failure.message };
 }

@@ -15,7 +15,7 @@ export interface BarcodeSelection {
   others: Barcode[];
   selectedIds: string[];
   /** What "select the order's seats" would select. */
-  suggestedIds: string[];
+  suggested: Barcode[];
   problem: string | null;
   select: (ids: string[]) => void;
   toggle: (id: string) => void;
@@ -29,7 +29,8 @@ export function useBarcodeSelection({ order, draft, edit }: Work, codes: readonl
   const { waiting } = useQueuedBarcodes(listingId);
   const [chosenSeat, aimAt] = useState<number | null>(null);
 
-  const usable = new Set(codes.filter((code) => !barcodeObstacle(order, code)).map(({ id }) => id));
+  const usableCodes = codes.filter((code) => !barcodeObstacle(order, code));
+  const usable = new Set(usableCodes.map(({ id }) => id));
   const rows = seatRows(seats, codes, waiting).filter(
     ({ seat, barcode }) => seat !== null || !barcode || usable.has(barcode.id),
   );
@@ -65,7 +66,7 @@ export function useBarcodeSelection({ order, draft, edit }: Work, codes: readonl
     rows,
     others: codes.filter(({ id, status }) => !inRows.has(id) && status !== 'retired'),
     selectedIds,
-    suggestedIds: [...usable].slice(0, order.quantity),
+    suggested: usableCodes.slice(0, order.quantity),
     problem: selectionProblem(order, selectedIds, codes),
     select,
     toggle: (id) => (selectedIds.includes(id) ? select(selectedIds.filter((other) => other !== id)) : include({ id })),

@@ -22,7 +22,6 @@ export const barcodes = {
     added: 'Code added to seat %{seat}.',
     addedAnywhere: 'Code added.',
     queued: 'Code kept on this phone. It is sent when you are back online.',
-    duplicate: 'Duplicate code',
     undo: 'Undo',
     undone: 'Undone.',
   },

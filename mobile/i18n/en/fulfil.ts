@@ -39,6 +39,7 @@ export const fulfil = {
     selected: '%{seat} selected.',
     elsewhere: 'This code belongs to %{place}.',
     stranger: 'This code is not on the listing, and every seat of this order already has one.',
+    sent: 'Sent',
     delivered: { one: '1 barcode', other: '%{count} barcodes' },
   },
   airbill: {
