@@ -131,3 +131,12 @@ test('a payout that is reported twice is recorded and announced once, as first r
   await noticesSettled(server);
   expect(expo.sentTo(phone)).toMatchObject([{ title: '$5.00 from StubHub (simulated)', data: { payoutId: first.id } }]);
 });
+
+test('a flag outlasts the completion of its payout’s order', async () => {
+  const seller = await newSeller();
+  const { marketplace, externalOrderId } = await sale(seller);
+  const payout = await pay(seller, '50.00', { externalOrderId });
+  await seller.call('flagPayout', { ...on(payout), body: { note: 'Not in the bank' } });
+  await seller.call('simulateComplete', { params: { marketplace, externalOrderId } });
+  expect((await seller.call('readPayout', on(payout))).state).toBe('discrepancy');
+});

@@ -1,4 +1,5 @@
 import { afterAll } from 'vitest';
+import type { Settings } from '../../platform/settings';
 import type { TestServer } from '../../testing';
 import { useTestServer } from '../../testing/use-test-server';
 import { FakeTicketEvolution } from '../ticket-evolution/testing/fake-ticket-evolution';
@@ -16,11 +17,12 @@ export interface Rig {
 }
 
 /** The real server with every marketplace address set to a local fake, all on one clock. */
-export async function useFakes(): Promise<Rig> {
+export async function useFakes(settings: Partial<Settings> = {}): Promise<Rig> {
   const fakes = { stubhub: new FakeViagogo(), viagogo: new FakeViagogo(), ticketevolution: new FakeTicketEvolution() };
   const hosts = await Promise.all(Object.values(fakes).map(({ host }) => host.listen()));
   afterAll(() => Promise.all(hosts.map(({ app }) => app.close())));
   const server = await useTestServer({
+    ...settings,
     logLevel: 'error',
     marketplaceUrls: {
       stubhubApi: fakes.stubhub.host.url,
