@@ -2,10 +2,10 @@ import type { Order } from '@ticket-inventory/core';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../platform/database/database';
-import { packedRow } from '../platform/database/packed';
+import { packed } from '../platform/database/packed';
 import { prepared } from '../platform/database/prepared';
 import { type OrderRow, orders } from '../platform/database/schema';
-import { orderView } from './views';
+import { orderView, SHOWN } from './views';
 
 export interface KeptView {
   view: Order;
@@ -14,7 +14,7 @@ export interface KeptView {
 
 // PostgreSQL changes a row's xmin at every write, so a view kept under it cannot go stale.
 export const VERSION = { version: sql<string>`${orders.id} || ':' || ${orders}.xmin` };
-export const VERSIONED_ROW = { ...VERSION, order: packedRow(orders) };
+export const VERSIONED_ROW = { ...VERSION, order: packed({ ...SHOWN, queueAt: orders.queueAt }) };
 
 const kept = new LRUCache<string, KeptView>({ max: 5000 });
 const selectRows = prepared((db) =>
@@ -32,7 +32,13 @@ export async function viewsOf(db: Db, versions: readonly string[]): Promise<Kept
   return views.every((view) => view !== undefined) ? views : undefined;
 }
 
-export function keepView({ version, order }: { version: string; order: OrderRow }): KeptView {
+export function keepView({
+  version,
+  order,
+}: {
+  version: string;
+  order: Pick<OrderRow, keyof typeof SHOWN | 'queueAt'>;
+}): KeptView {
   const entry = { view: orderView(order), queueAt: order.queueAt?.toISOString() };
   kept.set(version, entry);
   return entry;

@@ -1,11 +1,42 @@
 import { moneyText, type Order, type OrderDetail, runsOf } from '@ticket-inventory/core';
-import type { OrderRow } from '../platform/database/schema';
+import { type OrderRow, orders } from '../platform/database/schema';
 import type { Secrets } from '../platform/secrets';
 import { venueStamp } from '../platform/zone-stamp';
 
+/** The columns that `orderView` reads. */
+export const SHOWN = {
+  id: orders.id,
+  accountId: orders.accountId,
+  listingId: orders.listingId,
+  marketplace: orders.marketplace,
+  simulated: orders.simulated,
+  externalOrderId: orders.externalOrderId,
+  sold: orders.sold,
+  quantity: orders.quantity,
+  seats: orders.seats,
+  payoutExpected: orders.payoutExpected,
+  buyer: orders.buyer,
+  state: orders.state,
+  rejectReason: orders.rejectReason,
+  oversold: orders.oversold,
+  seatsHeldBack: orders.seatsHeldBack,
+  deadlineAt: orders.deadlineAt,
+  deadlineEstimated: orders.deadlineEstimated,
+  revision: orders.revision,
+  claim: orders.claim,
+  decision: orders.decision,
+  method: orders.method,
+  deliveryInput: orders.deliveryInput,
+  deliveryStatus: orders.deliveryStatus,
+  deliveryMessage: orders.deliveryMessage,
+  finishOnSite: orders.finishOnSite,
+  marketplaceLabel: orders.marketplaceLabel,
+  createdAt: orders.createdAt,
+};
+
 /** An order as lists show it, without its secrets. */
-export function orderView(order: OrderRow): Order {
-  const { id, sold, deliveryInput } = order;
+export function orderView(order: Pick<OrderRow, keyof typeof SHOWN>): Order {
+  const { id, sold, buyer, deliveryInput } = order;
   const { airbill, barcodeIds = [] } = deliveryInput;
   return {
     id,
@@ -14,11 +45,15 @@ export function orderView(order: OrderRow): Order {
     marketplace: order.marketplace,
     simulated: order.simulated,
     externalOrderId: order.externalOrderId,
-    ...sold,
+    event: sold.event,
+    section: sold.section,
+    row: sold.row,
     quantity: order.quantity,
     seats: order.seats,
     payoutExpected: moneyText(order.payoutExpected),
-    ...order.buyer,
+    buyerDeliveryName: buyer.buyerDeliveryName,
+    buyerTransferEmail: buyer.buyerTransferEmail,
+    shipAddress: buyer.shipAddress,
     state: order.state,
     rejectReason: order.state === 'rejected' ? order.rejectReason : null,
     oversold: order.oversold,
