@@ -34,3 +34,14 @@ it.each([
 ] as const)('pages %o newest first, with each order once', async (query, expected) => {
   expect((await everyPage(query)).join(' ')).toBe(expected);
 });
+
+it('finds an order by any part of its number, and not by its digits with another prefix', async () => {
+  const other = await (await server.signUp()).connect('stubhub');
+  const listing = await other.addListing();
+  for (const externalOrderId of ['AB-4471029', 'CD-4471029']) await other.sell(listing.id, { externalOrderId });
+  const search = async (q: string) =>
+    (await other.call('listOrders', { query: { q } })).items.map((order) => order.externalOrderId);
+  expect(await search('ab-44710')).toEqual(['AB-4471029']);
+  expect(await search('71029')).toEqual(['CD-4471029', 'AB-4471029']);
+  expect(await search('XY-4471029')).toEqual([]);
+});

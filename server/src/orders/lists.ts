@@ -1,6 +1,6 @@
 import { DUE_SOON_HOURS, id, instant, type Order, type Page, type Parsed } from '@ticket-inventory/core';
 import { addHours } from 'date-fns';
-import { and, asc, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
@@ -29,7 +29,6 @@ export async function listOrders({ db, now }: Context, accountId: string, query:
     after,
     afterId,
     dueBy,
-    words: q && containing(q.toLowerCase()),
     limit: limit + 1,
   };
   const shape = [state, view, !marketplace, !cursor].join();
@@ -66,12 +65,19 @@ function selectPage<Select extends PgSelect>(from: Select, query: Query): Select
     view === 'attention' && sql`${orders.queueAt} <= ${value('dueBy')}`,
     view === 'unpaid' && sql`${orders.state} = 'completed' and ${orders.payoutId} is null`,
     marketplace && eq(orders.marketplace, value('marketplace')),
-    q &&
-      sql`${orders.id} in (select ${orderSearch.orderId} from ${orderSearch} where ${orderSearch.words} like ${value('words')})`,
+    q && matching(q.toLowerCase()),
     cursor && sql`${sortKey} ${beyond} ${position}`,
   ];
   return from
     .where(and(eq(orders.accountId, value('accountId')), ...filters.map((filter) => filter || undefined)))
     .orderBy(...sortKey.map(direction))
     .limit(value('limit'));
+}
+
+/** A marketplace's prefix is in all of its orders, so the index is asked only for a number if the search holds one. */
+function matching(search: string): SQL {
+  const { orderId, words } = orderSearch;
+  const indexed = containing(/\d{5,}/.exec(search)?.[0] ?? search);
+  return sql`${orders.id} in (
+    select ${orderId} from ${orderSearch} where ${words} like ${indexed} and strpos(${words}, ${search}) > 0)`;
 }
