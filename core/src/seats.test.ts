@@ -31,9 +31,8 @@ test('an order gets free seats whenever there are enough, together whenever a ru
       const allocation = allocateSeats(runs, quantity, []);
       expect(allocation === null).toBe(free.length < quantity);
       if (!allocation) return;
-      expect(free.filter((seat) => allocation.seats.includes(seat))).toHaveLength(quantity);
-      expect(allocation.together).toBe(runs.some((run) => runLength(run) >= quantity));
-      expect(allocation.together).toBe(runsOf(allocation.seats).length === 1);
+      expect(free.filter((seat) => allocation.includes(seat))).toHaveLength(quantity);
+      expect(runsOf(allocation).length === 1).toBe(runs.some((run) => runLength(run) >= quantity));
     }),
   );
 });
@@ -41,15 +40,15 @@ test('an order gets free seats whenever there are enough, together whenever a ru
 test('named seats are taken as named, or not at all', () => {
   fc.assert(
     fc.property(seats, fc.uniqueArray(fc.nat(19), { minLength: 1, maxLength: 3 }), (free, named) => {
-      const expected = named.every((seat) => free.includes(seat)) ? [...named].sort((a, b) => a - b) : undefined;
-      expect(allocateSeats(runsOf(free), named.length, named)?.seats).toEqual(expected);
+      const expected = named.every((seat) => free.includes(seat)) ? [...named].sort((a, b) => a - b) : null;
+      expect(allocateSeats(runsOf(free), named.length, named)).toEqual(expected);
     }),
   );
 });
 
 test('an order takes the low end of the shortest run that fits', () => {
   const runs = runsOf([1, 2, 3, 4, 5, 7, 9, 10, 11]);
-  expect(allocateSeats(runs, 2, [])?.seats).toEqual([9, 10]);
+  expect(allocateSeats(runs, 2, [])).toEqual([9, 10]);
   expect(longestRun(runs)).toEqual([1, 5]);
   expect(formatSeats(seatsOf(runs))).toBe('1–5, 7, 9–11');
 });

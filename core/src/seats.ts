@@ -1,25 +1,20 @@
 /** Adjacent seats, both ends included. */
 export type SeatRun = [from: number, to: number];
 
-export interface Allocation {
-  seats: number[];
-  together: boolean;
-}
-
 /**
  * The seats an order takes, or null if they are gone. Seats that the marketplace named are taken as named. Otherwise
  * the order gets the low end of the shortest run that fits, which keeps long runs for large parties.
  */
-export function allocateSeats(free: readonly SeatRun[], quantity: number, named: readonly number[]): Allocation | null {
+export function allocateSeats(free: readonly SeatRun[], quantity: number, named: readonly number[]): number[] | null {
   if (named.length > 0) {
     const seats = [...new Set(named)].sort((a, b) => a - b);
     const allFree = seats.every((seat) => free.some(([from, to]) => from <= seat && seat <= to));
-    return allFree && seats.length === quantity ? { seats, together: runsOf(seats).length === 1 } : null;
+    return allFree && seats.length === quantity ? seats : null;
   }
   const [fitting] = free.filter((run) => runLength(run) >= quantity).sort((a, b) => runLength(a) - runLength(b));
-  if (fitting) return { seats: seatsOf([[fitting[0], fitting[0] + quantity - 1]]), together: true };
+  if (fitting) return seatsOf([[fitting[0], fitting[0] + quantity - 1]]);
   const scattered = seatsOf(free).slice(0, quantity);
-  return scattered.length === quantity ? { seats: scattered, together: false } : null;
+  return scattered.length === quantity ? scattered : null;
 }
 
 export function runLength([from, to]: SeatRun): number {

@@ -13,5 +13,5 @@ export function allocate(listing: ListingRow, report: OrderReport): Pick<OrderRo
   if (listing.seatFrom === null) return { quantity, seats: [], oversold: quantity > listing.quantityAvailable };
   const named = namedSeats(listing, report);
   const allocation = allocateSeats(listing.freeRuns, quantity, named);
-  return { quantity, seats: allocation?.seats ?? named, oversold: !allocation };
+  return { quantity, seats: allocation ?? named, oversold: !allocation };
 }

@@ -4,8 +4,6 @@ import { createRule, deleteRule, editRule, listRules, markRun, ownRule, readRule
 import { runRule } from './run-rule';
 import { runDueRules } from './schedule';
 
-export { createRule };
-
 export const pricingFeature: Feature = {
   handlers: {
     listRules: ({ context, actor, query }) => listRules(context.db, actor.accountId, query),
