@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -57,6 +58,14 @@ export async function createApp(settings: Settings, now: Clock): Promise<Fastify
     text === '' ? done(null) : parseJson(request, text, done),
   );
 
+  // Long answers are packed for a weak signal. Requests stay plain, so that their size limits hold.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    syncThreshold: 128 * 1024,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
   await app.register(rateLimit, { global: false });
   await app.register(multipart, { limits: { files: 1, fileSize: MAX_AIRBILL_BYTES, fields: 10, fieldSize: 4096 } });
   await app.register(swagger, {

@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from './refusals';
@@ -8,7 +7,6 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   app.get('/', { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'));
   await app.register(
     async (web) => {
-      await web.register(compress, { encodings: ['gzip'] });
       await web.register(serveStatic, {
         root,
         dotfiles: 'allow',
