@@ -47,8 +47,7 @@ export function chooseEntries(queries: readonly Query[]): Map<string, string> {
   for (const { entry, hash } of candidates) {
     if (cutShort.has(hash)) continue;
     const name = `${hash}:${entry.page}`;
-    const text = JSON.stringify(entry, withoutSecrets);
-    const size = new TextEncoder().encode(name + text).length;
+    const { text, size } = encode(name, entry);
     if (size > Math.min(room, ENTRY_LIMIT_BYTES)) cutShort.add(hash);
     else {
       chosen.set(name, text);
@@ -56,6 +55,20 @@ export function chooseEntries(queries: readonly Query[]): Map<string, string> {
     }
   }
   return chosen;
+}
+
+const encoded = new WeakMap<object, { heading: string; text: string; size: number }>();
+
+/** An answer is the same object until it changes. Encoding them all at each save would make scrolling stutter. */
+function encode(name: string, entry: CacheEntry): { text: string; size: number } {
+  const data = entry.data as object;
+  const heading = JSON.stringify([name, entry.cursor, entry.loadedAt]);
+  const known = encoded.get(data);
+  if (known?.heading === heading) return known;
+  const text = JSON.stringify(entry, withoutSecrets);
+  const fresh = { heading, text, size: new TextEncoder().encode(name + text).length };
+  encoded.set(data, fresh);
+  return fresh;
 }
 
 function filtersOf([, input]: CallKey): { state?: string; view?: string; q?: string } {
