@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+// Loaded with the queue, so that the first tap on an order does not wait for its code and styles.
+import '@/components/order-detail/OrderScreen';
 import { SessionScope } from '@/components/shell/SessionScope';
 import { useCurrentSession } from '@/hooks/useCurrentSession';
 
