@@ -27,17 +27,18 @@ export const expoNotifications = {
   getPermissionsAsync: jest.fn(async () => ({ granted: centre.granted, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => (centre.granted = true)),
   getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[this-phone]' })),
-  getLastNotificationResponse: () => centre.lastTapped,
-  clearLastNotificationResponse: () => (centre.lastTapped = null),
-  addNotificationResponseReceivedListener(listener: Listener) {
+  getLastNotificationResponse: jest.fn(() => centre.lastTapped),
+  clearLastNotificationResponse: jest.fn(() => (centre.lastTapped = null)),
+  addNotificationResponseReceivedListener: jest.fn((listener: Listener) => {
     centre.listeners.add(listener);
     return { remove: () => centre.listeners.delete(listener) };
-  },
-  getAllScheduledNotificationsAsync: async () => [...centre.scheduled.values()],
-  scheduleNotificationAsync: async (request: NotificationRequestInput) =>
+  }),
+  getAllScheduledNotificationsAsync: jest.fn(async () => [...centre.scheduled.values()]),
+  scheduleNotificationAsync: jest.fn(async (request: NotificationRequestInput) =>
     centre.scheduled.set(request.identifier, request),
-  cancelScheduledNotificationAsync: async (identifier: string) => centre.scheduled.delete(identifier),
-  cancelAllScheduledNotificationsAsync: async () => centre.scheduled.clear(),
+  ),
+  cancelScheduledNotificationAsync: jest.fn(async (identifier: string) => centre.scheduled.delete(identifier)),
+  cancelAllScheduledNotificationsAsync: jest.fn(async () => centre.scheduled.clear()),
   dismissAllNotificationsAsync: jest.fn(),
-  setBadgeCountAsync: async (count: number) => (centre.badge = count),
+  setBadgeCountAsync: jest.fn(async (count: number) => (centre.badge = count)),
 };

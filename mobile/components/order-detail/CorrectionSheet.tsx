@@ -2,8 +2,9 @@ import type { Order, OrderDetail } from '@ticket-inventory/core';
 import { useState, type ReactElement } from 'react';
 import { ShipmentFields } from '@/components/airbill/ShipmentFields';
 import { ReferenceField } from '@/components/fulfilment/ReferenceField';
+import { CheckingNotice } from '@/components/orders/ActionFeedback';
 import { marketplaceOf } from '@/components/orders/orderText';
-import { Notice, Sheet } from '@/components/ui';
+import { Sheet } from '@/components/ui';
 import { useOrderAction } from '@/hooks/orders/useOrderAction';
 import { t } from '@/i18n';
 import type { Draft } from '@/services/drafts';
@@ -60,7 +61,7 @@ export function CorrectionSheet({ order, visible, onClose }: CorrectionSheetProp
       ) : (
         <ShipmentFields orderId={order.id} shipment={shipment} errors={problems} onChange={edit} />
       )}
-      {correcting.checking && <Notice icon="sync" message={t('orders.actions.checking')} />}
+      {correcting.checking && <CheckingNotice />}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { formatMoney, REJECT_REASONS, type Order, type RejectReason } from '@ticket-inventory/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { CheckingNotice } from '@/components/orders/ActionFeedback';
 import { marketplaceOf } from '@/components/orders/orderText';
 import { Notice, OptionRow, Sheet } from '@/components/ui';
 import { useOrderAction } from '@/hooks/orders/useOrderAction';
@@ -44,7 +45,7 @@ export function RejectSheet({ order, onClosed }: { order: Order; onClosed: () =>
       onClose={() => setVisible(false)}
       onClosed={onClosed}
     >
-      {rejecting.checking && <Notice icon="sync" message={t('orders.actions.checking')} />}
+      {rejecting.checking && <CheckingNotice />}
       <Notice tone="warning" message={warnings.filter(Boolean).join(' ')} />
       <View role="radiogroup" aria-label={t('orders.reject.reason')} className="gap-2">
         {REJECT_REASONS.map((each) => (

@@ -5,6 +5,9 @@ import { t } from '@/i18n';
 
 /** Says that a lost answer is being checked, or why an action failed. */
 export function ActionFeedback({ action }: { action: ActionProgress }): ReactElement {
-  if (action.checking) return <Notice icon="sync" message={t('orders.actions.checking')} />;
-  return <FailureNotice error={action.failure} />;
+  return action.checking ? <CheckingNotice /> : <FailureNotice error={action.failure} />;
+}
+
+export function CheckingNotice(): ReactElement {
+  return <Notice icon="sync" message={t('orders.actions.checking')} />;
 }

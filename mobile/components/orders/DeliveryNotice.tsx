@@ -5,9 +5,8 @@ import { useOnline } from '@/hooks/useOnline';
 import { useWrite } from '@/hooks/useWrite';
 import { t } from '@/i18n';
 import { toast } from '@/services/toast';
+import { DELIVERY_TONES } from './OrderPills';
 import { marketplaceOf } from './orderText';
-
-const TONES = { sending: 'info', confirmed: 'brand', refused: 'danger', recorded: 'neutral' } as const;
 
 /** How the delivery stands with the marketplace, in its own words where it gave any. */
 export function DeliveryNotice({ order }: { order: Order }): ReactElement | null {
@@ -17,7 +16,7 @@ export function DeliveryNotice({ order }: { order: Order }): ReactElement | null
   const stalled = status === 'sending' && !!message;
   return (
     <Notice
-      tone={stalled ? 'warning' : TONES[status]}
+      tone={stalled ? 'warning' : DELIVERY_TONES[status]}
       icon={status === 'sending' ? 'paper-plane' : undefined}
       title={t(`orders.notices.${status}Title`, { marketplace })}
       message={message ?? t(`orders.notices.${status}`, { marketplace })}

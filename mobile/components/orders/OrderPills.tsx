@@ -14,7 +14,7 @@ const STATE_TONES: Record<OrderState, Tone> = {
   cancelled: 'danger',
 };
 
-const DELIVERY_TONES: Record<DeliveryProgress, Tone> = {
+export const DELIVERY_TONES: Record<DeliveryProgress, Tone> = {
   sending: 'info',
   confirmed: 'brand',
   refused: 'danger',
