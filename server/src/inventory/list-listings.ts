@@ -3,14 +3,22 @@ import { and, eq, gte, ne, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 import type { Db } from '../platform/database/database';
-import { events, listings } from '../platform/database/schema';
+import { packedList, packedRow } from '../platform/database/packed';
+import { events, listings, offers } from '../platform/database/schema';
 import { readCursor, toPage } from '../platform/http/paging';
-import type { StockedListing } from '../stock';
 import { eventMatches } from './events';
-import { listingView, offersOf } from './listing-views';
+import { CONNECTED_OFFERS, listingView } from './listing-views';
 import { onVenueDays } from './venue-days';
 
 const listingCursor = z.tuple([instantInput, id]);
+const SHOWN = {
+  listing: packedRow(listings),
+  event: packedRow(events),
+  itsOffers: packedList(
+    { marketplace: offers.marketplace, state: offers.state, failures: offers.failures },
+    CONNECTED_OFFERS,
+  ),
+};
 
 export async function listListings(
   db: Db,
@@ -25,7 +33,7 @@ export async function listListings(
     after && sql`(${listings.eventStartsAt}, ${listings.id}) > (${after[0].toISOString()}, ${after[1]})`,
     await onVenueDays(db, accountId, from, to),
   );
-  const select = (match?: SQL, startsAt: PgColumn = listings.eventStartsAt): Promise<StockedListing[]> =>
+  const select = (match?: SQL, startsAt: PgColumn = listings.eventStartsAt): Promise<Listing[]> =>
     firstListings(db, and(filters, match, after && gte(startsAt, after[0])), startsAt, limit + 1);
   // Each way of matching has its own index, which one query with OR could not use.
   const rows = q
@@ -34,42 +42,26 @@ export async function listListings(
         ...(await select(sql`lower(${listings.section}) = lower(${q})`)),
       ])
     : await select();
-  const page = toPage(rows, limit, sortKey, (listing) => listing);
-  const offers = await offersOf(
-    db,
-    page.items.map((listing) => listing.id),
-  );
-  const items = page.items.map((listing) =>
-    listingView(
-      listing,
-      offers.filter((offer) => offer.listingId === listing.id),
-    ),
-  );
-  return { ...page, items };
+  return toPage(rows, limit, sortKey, (listing) => listing);
 }
 
 /** Both tables hold the event's start. The one that `startsAt` names is the one whose index is walked. */
-async function firstListings(
-  db: Db,
-  where: SQL | undefined,
-  startsAt: PgColumn,
-  count: number,
-): Promise<StockedListing[]> {
+async function firstListings(db: Db, where: SQL | undefined, startsAt: PgColumn, count: number): Promise<Listing[]> {
   const rows = await db
-    .select({ listing: listings, event: events })
+    .select(SHOWN)
     .from(listings)
     .innerJoin(events, eq(events.id, listings.eventId))
     .where(where)
     .orderBy(startsAt, listings.id)
     .limit(count);
-  return rows.map(({ listing, event }) => ({ ...listing, event }));
+  return rows.map(({ listing, event, itsOffers }) => listingView({ ...listing, event }, itsOffers));
 }
 
-function sortKey(listing: StockedListing): string[] {
-  return [listing.eventStartsAt.toISOString(), listing.id];
+function sortKey(listing: Listing): string[] {
+  return [listing.event.startsAt, listing.id];
 }
 
-function inListOrder(rows: readonly StockedListing[]): StockedListing[] {
+function inListOrder(rows: readonly Listing[]): Listing[] {
   const distinct = new Map(rows.map((listing) => [sortKey(listing).join(), listing]));
   return [...distinct].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, listing]) => listing);
 }

@@ -1,22 +1,19 @@
 import { type Listing, MARKETPLACE_NAMES, type MarketplaceListing, moneyText } from '@ticket-inventory/core';
-import { and, eq, getTableColumns, inArray, ne } from 'drizzle-orm';
-import type { Db } from '../platform/database/database';
-import { connections, type ListingRow, type OfferRow, offers } from '../platform/database/schema';
+import { sql } from 'drizzle-orm';
+import { connections, type ListingRow, listings, type OfferRow, offers } from '../platform/database/schema';
 import { eventSummary, isOnOffer, type StockedListing } from '../stock';
 
+type OfferStanding = Pick<OfferRow, 'marketplace' | 'state' | 'failures'>;
 type ShownOffer = OfferRow & { simulated: boolean };
 
-/** The listings' offers on the marketplaces that are still connected. */
-export function offersOf(db: Db, listingIds: string[]): Promise<ShownOffer[]> {
-  return db
-    .select({ ...getTableColumns(offers), simulated: connections.simulated })
-    .from(offers)
-    .innerJoin(connections, eq(connections.id, offers.connectionId))
-    .where(and(inArray(offers.listingId, listingIds), ne(connections.status, 'disconnected')))
-    .orderBy(offers.marketplace);
-}
+/** For `packedList`: the selected listing's offers on the marketplaces that are still connected. */
+export const CONNECTED_OFFERS = sql`
+  from ${offers} join ${connections} on ${connections.id} = ${offers.connectionId}
+  where ${offers.listingId} = ${listings.id} and ${connections.accountId} = ${listings.accountId}
+    and ${connections.status} <> 'disconnected'
+  order by ${offers.marketplace}`;
 
-export function listingView(listing: StockedListing, itsOffers: readonly OfferRow[]): Listing {
+export function listingView(listing: StockedListing, itsOffers: readonly OfferStanding[]): Listing {
   const { id, accountId, eventId, section, row, priceLevel, seatFrom, seatTo, quantityTotal } = listing;
   const { quantityAvailable, split, ticketType, notes, pricingRuleId, paused, state, targets, version } = listing;
   return {
@@ -43,7 +40,7 @@ export function offerView(listing: ListingRow, offer: ShownOffer): MarketplaceLi
   };
 }
 
-function failureOf({ failures }: OfferRow): string | null {
+function failureOf({ failures }: OfferStanding): string | null {
   return failures.cut ?? failures.publish ?? failures.price ?? null;
 }
 

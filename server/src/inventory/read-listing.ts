@@ -1,30 +1,36 @@
 import { type ListingDetail, moneyText, seatsOf } from '@ticket-inventory/core';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Db } from '../platform/database/database';
-import { events, listings, priceChanges } from '../platform/database/schema';
+import { packedList, packedRow } from '../platform/database/packed';
+import { prepared } from '../platform/database/prepared';
+import { connections, events, listings, offers, priceChanges } from '../platform/database/schema';
 import { found } from '../platform/http/refusals';
-import { listingView, offersOf, offerView } from './listing-views';
+import { CONNECTED_OFFERS, listingView, offerView } from './listing-views';
 
-const PRICE_CHANGES_SHOWN = 200;
+const LATEST_CHANGES = sql`
+  from ${priceChanges} where ${priceChanges.listingId} = ${listings.id}
+  order by ${priceChanges.at} desc, ${priceChanges.id} desc limit 200`;
 
-export async function readListing(db: Db, accountId: string, id: string): Promise<ListingDetail> {
-  const [row] = await db
-    .select({ listing: listings, event: events })
+const selectListing = prepared((db) =>
+  db
+    .select({
+      listing: packedRow(listings),
+      event: packedRow(events),
+      itsOffers: packedList({ ...getTableColumns(offers), simulated: connections.simulated }, CONNECTED_OFFERS),
+      changes: packedList(getTableColumns(priceChanges), LATEST_CHANGES),
+    })
     .from(listings)
     .innerJoin(events, eq(events.id, listings.eventId))
-    .where(and(eq(listings.id, id), eq(listings.accountId, accountId)));
-  const { listing, event } = found(row, 'listing');
-  const offers = await offersOf(db, [id]);
-  const changes = await db
-    .select()
-    .from(priceChanges)
-    .where(eq(priceChanges.listingId, id))
-    .orderBy(desc(priceChanges.at), desc(priceChanges.id))
-    .limit(PRICE_CHANGES_SHOWN);
+    .where(and(eq(listings.id, sql.placeholder('id')), eq(listings.accountId, sql.placeholder('accountId')))),
+);
+
+export async function readListing(db: Db, accountId: string, id: string): Promise<ListingDetail> {
+  const [row] = await selectListing(db, { accountId, id });
+  const { listing, event, itsOffers, changes } = found(row, 'listing');
   return {
-    ...listingView({ ...listing, event }, offers),
+    ...listingView({ ...listing, event }, itsOffers),
     freeSeats: seatsOf(listing.freeRuns),
-    marketplaces: offers.map((offer) => offerView(listing, offer)),
+    marketplaces: itsOffers.map((offer) => offerView(listing, offer)),
     priceChanges: changes.reverse().map((change) => ({
       ...change,
       oldPrice: moneyText(change.oldPrice),
