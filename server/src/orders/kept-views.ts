@@ -5,11 +5,14 @@ import type { Db } from '../platform/database/database';
 import { packed } from '../platform/database/packed';
 import { prepared } from '../platform/database/prepared';
 import { type OrderRow, orders } from '../platform/database/schema';
+import { JsonText } from '../platform/http/json-text';
 import { orderView, SHOWN } from './views';
 
 export interface KeptView {
-  view: Order;
-  queueAt: string | undefined;
+  view: JsonText<Order>;
+  id: string;
+  createdAt: string;
+  queueAt: string;
 }
 
 // PostgreSQL changes a row's xmin at every write, so a view kept under it cannot go stale.
@@ -39,7 +42,9 @@ export function keepView({
   version: string;
   order: Pick<OrderRow, keyof typeof SHOWN | 'queueAt'>;
 }): KeptView {
-  const entry = { view: orderView(order), queueAt: order.queueAt?.toISOString() };
+  const view = orderView(order);
+  const { id, createdAt } = view;
+  const entry = { view: JsonText.of(view), id, createdAt, queueAt: order.queueAt?.toISOString() ?? '' };
   kept.set(version, entry);
   return entry;
 }

@@ -7,6 +7,7 @@ import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
 import { prepared } from '../platform/database/prepared';
 import { orders, orderSearch } from '../platform/database/schema';
+import { JsonText } from '../platform/http/json-text';
 import { containing, readCursor, toPage } from '../platform/http/paging';
 import { keepView, type KeptView, VERSION, VERSIONED_ROW, viewsOf } from './kept-views';
 
@@ -18,7 +19,11 @@ const statements = new Map<string, (db: Db, values: Record<string, unknown>) => 
 const CURSOR = z.tuple([instant.refine((at) => at >= '0001'), id]);
 const value = sql.placeholder;
 
-export async function listOrders({ db, now }: Context, accountId: string, query: Query): Promise<Page<Order>> {
+export async function listOrders(
+  { db, now }: Context,
+  accountId: string,
+  query: Query,
+): Promise<JsonText<Page<Order>>> {
   const { state, view, marketplace, q, cursor, limit } = query;
   const [after, afterId] = readCursor(cursor, CURSOR) ?? [];
   const dueBy = addHours(now(), DUE_SOON_HOURS).toISOString();
@@ -38,11 +43,8 @@ export async function listOrders({ db, now }: Context, accountId: string, query:
   const rows = await (q ? selectPage(versionsIn(db), query).execute(values) : statement(db, values));
   const versions = rows.map(({ version }) => version);
   const page = (await viewsOf(db, versions)) ?? (await selectPage(rowsIn(db), query).execute(values)).map(keepView);
-  const sortKey = ({ view: order, queueAt = '' }: KeptView): string[] => [
-    isQueue(query) ? queueAt : order.createdAt,
-    order.id,
-  ];
-  return toPage(page, limit, sortKey, (entry) => entry.view);
+  const sortKey = (entry: KeptView): string[] => [isQueue(query) ? entry.queueAt : entry.createdAt, entry.id];
+  return JsonText.page(toPage(page, limit, sortKey, (entry) => entry.view));
 }
 
 function isQueue({ state, view }: Query): boolean {

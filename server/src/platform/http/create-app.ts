@@ -9,6 +9,7 @@ import helmet from 'helmet';
 import type { Clock } from '../context';
 import type { Settings } from '../settings';
 import { answerFailure } from './answer-failure';
+import { serialise } from './json-text';
 import { loggerOptions } from './logging';
 import { notFound } from './refusals';
 import { serveWebApp } from './web-app';
@@ -44,7 +45,7 @@ export async function createApp(settings: Settings, now: Clock): Promise<Fastify
   });
   // The routes validate with the contract themselves; Fastify gets the schemas only to describe them.
   app.setValidatorCompiler(() => () => true);
-  app.setSerializerCompiler(() => JSON.stringify);
+  app.setSerializerCompiler(() => serialise);
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler((request, reply) => answerFailure(notFound('address'), request, reply));
   app.addHook('onRequest', (request, reply, done) => {

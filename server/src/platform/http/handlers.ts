@@ -1,5 +1,6 @@
 import type { CallAnswer, CallName, Endpoints, Parsed, Role } from '@ticket-inventory/core';
 import type { Context, Unit } from '../context';
+import type { JsonText } from './json-text';
 
 /** The signed-in member. */
 export interface Actor {
@@ -30,5 +31,5 @@ export interface Call<Name extends CallName> {
   commit(work: (unit: Unit) => Promise<Answer<Name>>): Promise<Answer<Name>>;
 }
 
-export type Handler<Name extends CallName> = (call: Call<Name>) => Promise<Answer<Name>>;
+export type Handler<Name extends CallName> = (call: Call<Name>) => Promise<Answer<Name> | JsonText<Answer<Name>>>;
 export type Handlers = { [Name in CallName]: Handler<Name> };
