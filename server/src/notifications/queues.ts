@@ -4,7 +4,7 @@ import type { PgBoss } from 'pg-boss';
 import type { Unit } from '../platform/context';
 import type { Chore } from '../platform/feature';
 import { newId } from '../platform/ids';
-import { jobsIn } from '../platform/jobs';
+import { queueJobs } from '../platform/jobs';
 
 /** Something to tell an account's members. It shows on lock screens, so it holds no barcode, reference or buyer. */
 export interface Notice {
@@ -28,7 +28,7 @@ const RETRIES = { retryLimit: 12, retryDelay: 5, retryBackoff: true, retryDelayM
 
 /** Sent only if the caller's transaction commits. */
 export async function queueNotice(unit: Unit, notice: Notice): Promise<void> {
-  await unit.context.jobs.send(QUEUES.notices, notice, { db: jobsIn(unit) });
+  await queueJobs(unit, QUEUES.notices, [{ data: notice }]);
 }
 
 /**
@@ -48,7 +48,7 @@ export async function queueFollowUps(
   ]);
   const present = new Set(rows.map(({ id }) => id));
   const jobs = followUps.filter(({ accountId }) => present.has(accountId)).map((data) => ({ data, startAfter }));
-  if (jobs.length > 0) await unit.context.jobs.insert(queue, jobs, { db: jobsIn(unit) });
+  await queueJobs(unit, queue, jobs);
 }
 
 export async function dropNotices({ tx }: Unit, accountId: string): Promise<void> {

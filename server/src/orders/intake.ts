@@ -19,19 +19,15 @@ export async function takeNewOrder(
 ): Promise<OrderRow> {
   const order = orderFrom(source, listing, report, unit.now);
   const scope = { accountId: listing.accountId, listingIds: [listing.id] };
+  await insertOrder(unit.tx, order);
   if (order.state === 'cancelled') {
-    await insertOrder(unit.tx, order);
     // The marketplace lowered its own count for the sale, and may not have put it back.
     await requestPushes(unit, 'publish', { ...scope, connectionId: source.id });
     return order;
   }
-  // These go out together, and the database runs them in this order.
-  await Promise.all([
-    insertOrder(unit.tx, order),
-    order.oversold || holdTickets(unit.tx, listing, order),
-    requestPushes(unit, 'cut', scope),
-    announce(unit, order, 'new_order', order.oversold ? 'Oversold order: reject it' : 'New order'),
-  ]);
+  if (!order.oversold) await holdTickets(unit.tx, listing, order);
+  await requestPushes(unit, 'cut', scope);
+  await announce(unit, order, 'new_order', order.oversold ? 'Oversold order: reject it' : 'New order');
   return order;
 }
 

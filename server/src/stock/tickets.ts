@@ -7,10 +7,12 @@ import { publishListings } from './push-requests';
 
 // Each function here needs the listing's lock.
 
+// If a ticket that the listing counted as free is held, the count becomes null, which the table refuses.
 const hold = (freeTicketIds: string): string => `
   with held as (update tickets set order_id = $2 where id = any(array(${freeTicketIds})) and order_id is null returning 1)
-  update listings set quantity_available = $3, free_runs = $4::text::jsonb, state = $5
-  where id = $1 and quantity_available - (select count(*) from held) = $3 returning id`;
+  update listings set free_runs = $4::text::jsonb, state = $5,
+    quantity_available = case when quantity_available - (select count(*) from held) = $3::int then $3::int end
+  where id = $1`;
 const FREE = 'select id from tickets where listing_id = $1 and order_id is null';
 const HOLD_SEATS = hold(`${FREE} and seat = any($6::int[])`);
 const HOLD_ANY = hold(`${FREE} order by order_id, seat limit $6`);
@@ -26,10 +28,7 @@ export async function holdTickets(tx: Db, listing: ListingRow, { id, quantity, s
   const quantityAvailable = listing.quantityAvailable - quantity;
   const state = offSaleState({ ...listing, quantityAvailable }) ?? listing.state;
   const values = [listing.id, id, quantityAvailable, JSON.stringify(runsWithout(listing.freeRuns, seats)), state];
-  const updated = await (seats.length > 0
-    ? tx.run(HOLD_SEATS, [...values, seats])
-    : tx.run(HOLD_ANY, [...values, quantity]));
-  if (updated.length === 0) throw new Error('A ticket that the listing counted as free is held by another order.');
+  await (seats.length > 0 ? tx.write(HOLD_SEATS, [...values, seats]) : tx.write(HOLD_ANY, [...values, quantity]));
 }
 
 /** Takes back exactly what the order holds, and offers it again. A deleted listing's tickets just go. */

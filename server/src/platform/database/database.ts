@@ -13,7 +13,7 @@ export type Db = Omit<PgDatabase<RowsResult>, 'transaction'> & {
    * `run`, for a write whose rows nobody reads. In a transaction it need not wait for the database: later statements
    * still see the write, and its failure fails the commit.
    */
-  write(text: string, values: readonly (string | null | readonly (string | number)[])[]): Promise<unknown>;
+  write(text: string, values?: readonly unknown[]): Promise<unknown>;
 };
 
 /** What the embedded database and PostgreSQL both provide. */
