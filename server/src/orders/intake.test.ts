@@ -33,6 +33,15 @@ it('holds exactly 4 seats when 50 orders arrive at once for the last 4', async (
   await seller.offeredOnce('viagogo', id, 0);
 });
 
+it('records nothing of a sale if a seat that the listing counts as free is in fact held', async () => {
+  const { seller, id, available } = await selling();
+  await seller.sell(id);
+  await server.context.db.run(`update listings set free_runs = '[[1, 2]]' where id = $1`, [id]);
+  const body = { listingId: id, quantity: 2 };
+  expect((await seller.send('simulateOrder', { params: { marketplace: 'viagogo' }, body })).status).toBe(500);
+  expect([(await seller.call('listOrders')).items.length, await available()]).toEqual([1, 2]);
+});
+
 it('takes named seats, then the shortest run that fits, and flags a sale across a gap', async () => {
   const { seller, id } = await selling({ quantityTotal: 8 });
   expect((await seller.sell(id, { quantity: 1, seats: [6] })).seats).toEqual([6]);
