@@ -5,6 +5,7 @@ export * from './listing-rules';
 export * from './marketplaces';
 export * from './money';
 export * from './order-rules';
+export * from './order-texts';
 export * from './phone-number';
 export * from './pricing';
 export * from './seats';

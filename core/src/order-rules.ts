@@ -54,3 +54,11 @@ export function orderAllows(order: OrderStanding, action: OrderAction): boolean 
 export function awaitsDelivery(state: OrderState, delivery: DeliveryProgress | null | undefined): boolean {
   return state === 'new' || state === 'accepted' || (state === 'fulfilled' && delivery === 'sending');
 }
+
+/** The marketplace turned down the delivery, or would not take the acceptance. Such an order heads the queue. */
+export function wasRefused(
+  delivery: DeliveryProgress | null | undefined,
+  decision: { status: string } | null,
+): boolean {
+  return delivery === 'refused' || decision?.status === 'failed';
+}

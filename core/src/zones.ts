@@ -20,9 +20,14 @@ export function deviceZoneStamp(at: Date): ZoneStamp {
 }
 
 /** "Sun, Nov 7, 1:30 AM EDT" */
-export function formatZoned(at: Date, { offsetMinutes, label }: ZoneStamp): string {
-  const wall = new Date(at.getTime() + offsetMinutes * millisecondsInMinute);
-  return `${DAY.format(wall)}, ${TIME.format(wall).replace(/\s/g, ' ')} ${label}`;
+export function formatZoned(at: Date, zone: ZoneStamp): string {
+  const wall = wallClock(at, zone);
+  return `${DAY.format(wall)}, ${TIME.format(wall).replace(/\s/g, ' ')} ${zone.label}`;
+}
+
+/** "2027-11-07" */
+export function zonedDay(at: Date, zone: ZoneStamp): string {
+  return wallClock(at, zone).toISOString().slice(0, 10);
 }
 
 /** An instant on the venue's clocks. Hermes throws on some valid zones, and then the server's stamp stands in. */
@@ -79,6 +84,11 @@ function zoneReader(timeZone: string): Intl.DateTimeFormat | null {
   } catch {
     return null;
   }
+}
+
+/** The instant at which UTC reads as the zone's clocks do. */
+function wallClock(at: Date, { offsetMinutes }: ZoneStamp): Date {
+  return new Date(at.getTime() + offsetMinutes * millisecondsInMinute);
 }
 
 function offsetLabel(offsetMinutes: number): string {

@@ -63,6 +63,19 @@ it('keeps its place in a long queue, and mounts no more of it, while an order or
   await expect(last).toBeInViewport();
 });
 
+it('counts a refused acceptance that is far from due, and the overdue order behind it', async () => {
+  const seller = await (await app.signUp()).connect('stubhub');
+  await orderOf(seller, 'mobile', { externalOrderId: 'LATE', deadlineAt: inMinutes(-12) });
+  const { id } = await orderOf(seller, 'mobile', { externalOrderId: 'REFUSED', deadlineAt: inMinutes(3000) });
+  await seller.behave('stubhub', { mode: 'refuse', message: 'Seller account under review.' });
+  await seller.call('acceptOrder', { params: { id } });
+  await seller.orderOnce(id, ({ decision }) => decision?.status === 'failed');
+  const page = await app.open({ as: seller, path: '/orders' });
+
+  await button(page, 'Needs attention: 1 overdue · 1 refused').click();
+  await expect(rows(page)).toHaveText([/REFUSED/, /LATE/]);
+});
+
 it('counts an order that falls due while there is no signal', async () => {
   const seller = await (await app.signUp()).connect('stubhub');
   await orderOf(seller, 'mobile', { deadlineAt: inMinutes(150) });

@@ -1,5 +1,4 @@
-import { placeKey, type EventSummary, type Listing, type ListingState } from '@ticket-inventory/core';
-import { addMinutes } from 'date-fns/addMinutes';
+import { placeKey, zonedDay, type Listing, type ListingState } from '@ticket-inventory/core';
 
 export interface ListingFilters {
   q?: string;
@@ -13,7 +12,7 @@ export interface ListingFilters {
 /** The server's filters, for rows that it cannot be asked about: those still queued, and all of them offline. */
 export function passesFilters(listing: Listing, { q, state, eventId, from, to }: ListingFilters): boolean {
   const { event } = listing;
-  const day = venueDay(event);
+  const day = zonedDay(new Date(event.startsAt), event.startsAtZone);
   return (
     (!state || listing.state === state) &&
     (!eventId || listing.eventId === eventId) &&
@@ -29,8 +28,4 @@ export function mentions(texts: readonly string[], search: string): boolean {
   return placeKey(search)
     .split(' ')
     .every((word) => all.includes(word));
-}
-
-function venueDay({ startsAt, startsAtZone }: EventSummary): string {
-  return addMinutes(startsAt, startsAtZone.offsetMinutes).toISOString().slice(0, 10);
 }

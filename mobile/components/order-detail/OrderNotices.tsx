@@ -70,7 +70,7 @@ function ClaimNotice({ order }: { order: Order }): ReactElement | null {
   const online = useOnline();
   if (rival) return <RivalNotice claim={rival} />;
   if (!order.claim) return null;
-  const giveUp = (): void => mutate({ params: { id: order.id } }, { onError: ({ message }) => toast.error(message) });
+  const giveUp = (): void => mutate({ params: { id: order.id } }, { onError: toast.failure });
   return (
     <Notice icon="person" message={t('orders.claim.mine', { time: phoneTime(order.claim.at) })}>
       <Button

@@ -5,6 +5,7 @@ import { Icon, Text } from '@/components/ui';
 import { useAttention } from '@/hooks/orders/useAttention';
 import { chooseQueueTab } from '@/hooks/orders/useQueueView';
 import { t } from '@/i18n';
+import { countText } from '@/utils/openOrders';
 
 const CAUSES = ['overdue', 'dueSoon', 'refused'] as const;
 
@@ -12,7 +13,7 @@ const CAUSES = ['overdue', 'dueSoon', 'refused'] as const;
 export function AttentionStrip(): ReactElement | null {
   const { counts } = useAttention();
   const summary = CAUSES.filter((cause) => counts[cause] > 0)
-    .map((cause) => t(`orders.attention.${cause}`, { count: counts[cause] }))
+    .map((cause) => t(`orders.attention.${cause}`, { count: countText(counts[cause]) }))
     .join(' · ');
   if (!summary) return null;
   return (

@@ -34,7 +34,7 @@ export function FinishOnSiteNotice({ order }: { order: Order }): ReactElement | 
 
 export function RetryButton({ orderId }: { orderId: string }): ReactElement {
   const { mutate, isPending } = useWrite('retryOrder');
-  const retry = (): void => mutate({ params: { id: orderId } }, { onError: ({ message }) => toast.error(message) });
+  const retry = (): void => mutate({ params: { id: orderId } }, { onError: toast.failure });
   return (
     <Button
       compact

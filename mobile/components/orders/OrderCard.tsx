@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, IconTile, Text } from '@/components/ui';
 import { t } from '@/i18n';
+import { isRefused } from '@/utils/openOrders';
 import { Countdown } from './Countdown';
 import { FlagPills, StatePill } from './OrderPills';
 import { eventStartOf, marketplaceOf, METHOD_ICONS, placeOf, ticketsOf } from './orderText';
@@ -24,7 +25,7 @@ export function OrderCard({ order, showState, onPress }: OrderCardProps): ReactE
       <View className="-my-0.5 flex-row gap-3">
         <IconTile
           name={METHOD_ICONS[fulfilment.method]}
-          tone={order.oversold || delivery?.status === 'refused' ? 'danger' : 'brand'}
+          tone={order.oversold || isRefused(order) ? 'danger' : 'brand'}
           shape="small"
         />
         <View className="flex-1">

@@ -8,6 +8,7 @@ import { useQueue } from '@/hooks/orders/useQueue';
 import { chooseQueueTab, QUEUE_TABS, searchQueue, useQueueView, type QueueTab } from '@/hooks/orders/useQueueView';
 import { useRead } from '@/hooks/useRead';
 import { t } from '@/i18n';
+import { countText } from '@/utils/openOrders';
 import { AttentionStrip } from './AttentionStrip';
 import { OrderCard } from './OrderCard';
 
@@ -21,7 +22,7 @@ export function OrderQueue(): ReactElement {
 
   const tabs: QueueTab[] = tab === 'attention' ? [tab, ...QUEUE_TABS] : [...QUEUE_TABS];
   const view = search ? 'search' : tab;
-  const toDeliver = byState && byState.new + byState.accepted;
+  const toDeliver = byState && countText(byState.new, byState.accepted);
 
   return (
     <Screen>
@@ -31,7 +32,11 @@ export function OrderQueue(): ReactElement {
           <FilterPills
             value={tab}
             onChange={chooseQueueTab}
-            options={tabs.map((value) => ({ value, label: t(`orders.tabs.${value}`), count: counts[value] }))}
+            options={tabs.map((value) => ({
+              value,
+              label: t(`orders.tabs.${value}`),
+              count: countText(counts[value] ?? 0),
+            }))}
           />
         )}
       </Header>
@@ -57,7 +62,7 @@ export function OrderQueue(): ReactElement {
   );
 }
 
-function summaryOf(count: number | undefined): string {
+function summaryOf(count: number | string | undefined): string {
   if (count === undefined) return t('common.loading');
   return count === 0 ? t('orders.allDelivered') : t('orders.open', { count });
 }

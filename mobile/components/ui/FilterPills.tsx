@@ -4,7 +4,7 @@ import type { Choice } from './ChoiceField';
 import { Text } from './Text';
 
 interface FilterPillsProps<Value> {
-  options: readonly (Choice<Value> & { count?: number })[];
+  options: readonly (Choice<Value> & { count?: number | string })[];
   value: Value;
   onChange: (value: Value) => void;
 }

@@ -1,8 +1,7 @@
-import type { Order } from '@ticket-inventory/core';
+import { recipientOf, type Order } from '@ticket-inventory/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useProfile } from '@/contexts/SignedIn';
 import { drafts, type Draft } from '@/services/drafts';
-import { recipientOf } from '@/utils/openOrders';
 
 export interface Work {
   order: Order;

@@ -26,6 +26,6 @@ export function useOpenFile(order: Order, which: 'airbill' | 'label'): UseMutati
         : api.download('readAirbillFile', { params: { id: order.airbill?.id ?? '' } }));
       await shareFile(file, `${which}-${order.externalOrderId}`);
     },
-    onError: ({ message }) => toast.error(message),
+    onError: toast.failure,
   });
 }

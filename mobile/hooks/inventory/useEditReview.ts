@@ -11,7 +11,7 @@ interface EditReview {
 /** The member's answers to a waiting edit. Their result shows in the queue; they fail only if the device cannot store it. */
 export function useEditReview(): EditReview {
   const queue = useEditQueue();
-  const report = (work: Promise<void>): void => void work.catch((error: Error) => toast.error(error.message));
+  const report = (work: Promise<void>): void => void work.catch(toast.failure);
   return {
     insist: (edit) => report(queue.insist(edit)),
     discard: (edit) => report(queue.discard(edit)),

@@ -1,5 +1,6 @@
 import { urgencyAt, type Order, type OrderCounts, type Urgency } from '@ticket-inventory/core';
 import { useRead } from '@/hooks/useRead';
+import { isRefused } from '@/utils/openOrders';
 import { useOpenOrders } from './useOpenOrders';
 import { useTicking } from './useTicking';
 
@@ -32,10 +33,6 @@ export function useAttention(): Attention {
 export function useOrdersBadge(): number {
   const fresh = useRead('countOrders', {}).data?.new ?? 0;
   return fresh + useAttention().orders.filter(({ state }) => state !== 'new').length;
-}
-
-function isRefused({ delivery }: Order): boolean {
-  return delivery?.status === 'refused';
 }
 
 /** The queue's order puts these first, so a tick reads no further than they go. */

@@ -97,7 +97,7 @@ async function restore(userId: string): Promise<void> {
     if (stored) await load(userId, name.slice(PREFIX.length), stored);
   }
   const [photo, orderId] = await Promise.all([photoFromBeforeRestart(), shelf.get<string>(PICKING_FOR)]);
-  if (photo && orderId) await adopt(userId, orderId, photo).catch((failure: Error) => toast.error(failure.message));
+  if (photo && orderId) await adopt(userId, orderId, photo).catch(toast.failure);
 }
 
 async function adopt(userId: string, orderId: string, picked: PickedFile): Promise<void> {

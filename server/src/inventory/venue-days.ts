@@ -1,4 +1,5 @@
-import { addHours, addMinutes } from 'date-fns';
+import { zonedDay } from '@ticket-inventory/core';
+import { addHours } from 'date-fns';
 import { and, between, eq, gte, lte, notInArray, type SQL } from 'drizzle-orm';
 import type { Db } from '../platform/database/database';
 import { type EventRow, events, listings } from '../platform/database/schema';
@@ -34,5 +35,5 @@ const earliest = (midnight: Date): Date => addHours(midnight, -WIDEST_OFFSET_HOU
 const latest = (midnight: Date): Date => addHours(midnight, WIDEST_OFFSET_HOURS);
 
 function venueDay({ startsAt, venueTimeZone }: EventRow): string {
-  return addMinutes(startsAt, venueStamp(startsAt, venueTimeZone).offsetMinutes).toISOString().slice(0, 10);
+  return zonedDay(startsAt, venueStamp(startsAt, venueTimeZone));
 }

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { formatSeats } from '@ticket-inventory/core';
+import { formatSeats, recipientOf } from '@ticket-inventory/core';
 import { eq } from 'drizzle-orm';
 import type { OrderReport } from '../marketplaces';
 import type { Unit } from '../platform/context';
-import { type Buyer, listings, type OrderRow } from '../platform/database/schema';
+import { listings, type OrderRow } from '../platform/database/schema';
 import { freeTickets, holdTickets, requestPushes, type StockedListing } from '../stock';
 import { allocate, namedSeats } from './allocation';
 import { lockListingOf } from './give-back';
@@ -71,8 +71,4 @@ async function revised(unit: Unit, order: OrderRow, detail: string): Promise<Ord
 
 function ticketsOf({ quantity, seats }: Pick<OrderRow, 'quantity' | 'seats'>): string {
   return seats.length > 0 ? `seats ${formatSeats(seats)}` : `${quantity}`;
-}
-
-function recipientOf({ buyerDeliveryName, buyerTransferEmail, shipAddress }: Buyer): string {
-  return [buyerDeliveryName, buyerTransferEmail, shipAddress].filter(Boolean).join(', ') || 'nobody';
 }

@@ -1,3 +1,4 @@
+import { searchedText } from '@ticket-inventory/core';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { bulkInsert, bulkUpdate } from '../platform/database/bulk';
 import type { Db } from '../platform/database/database';
@@ -47,8 +48,7 @@ export function saveOrders(tx: Db, changed: readonly OrderRow[]): Promise<void> 
 }
 
 export function indexOrder(tx: Db, { id, accountId, externalOrderId, buyer, sold }: OrderRow): Promise<void> {
-  const words = [externalOrderId, buyer.buyerDeliveryName, buyer.buyerTransferEmail, sold.event.name].join('\n');
-  return upsertWords(tx, [{ orderId: id, accountId, words: words.toLowerCase() }]);
+  return upsertWords(tx, [{ orderId: id, accountId, words: searchedText(externalOrderId, buyer, sold.event.name) }]);
 }
 
 const value = sql.placeholder;

@@ -1,5 +1,5 @@
+import type { Buyer } from '@ticket-inventory/core';
 import type { z } from 'zod';
-import type { Buyer } from '../../platform/database/schema';
 import { MarketplaceFailure } from '../failure';
 import { jsonOf, type RemoteApi } from '../remote/api';
 import type { Link } from '../remote/link';

@@ -1,5 +1,6 @@
 import {
   type Airbill,
+  type Buyer,
   type DeliveryProgress,
   type EventSummary,
   type HistoryEntry,
@@ -23,8 +24,6 @@ export interface SoldDetails {
   section: string;
   row: string;
 }
-
-export type Buyer = Pick<Order, 'buyerDeliveryName' | 'buyerTransferEmail' | 'shipAddress'>;
 
 /** What the seller entered to fulfil. It stays after a refusal. */
 export interface DeliveryInput {
