@@ -65,7 +65,8 @@ function encode(name: string, entry: CacheEntry): { text: string; size: number }
   const heading = JSON.stringify([name, entry.cursor, entry.loadedAt]);
   const known = encoded.get(data);
   if (known?.heading === heading) return known;
-  const text = JSON.stringify(entry, withoutSecrets);
+  // Lists carry no secret, and a replacer makes encoding a long one several times slower.
+  const text = JSON.stringify(entry, entry.key[0] === 'readOrder' ? withoutSecrets : undefined);
   const fresh = { heading, text, size: new TextEncoder().encode(name + text).length };
   encoded.set(data, fresh);
   return fresh;
