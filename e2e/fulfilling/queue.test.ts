@@ -61,6 +61,16 @@ it('keeps its place in a long queue, and mounts no more of it, while an order or
   await expect(button(page, /^Marketplaces/)).toBeVisible();
   await tab(page, 'Orders').click();
   await expect(last).toBeInViewport();
+
+  // A start straight into an order has the queue beneath it, and that order's change reaches the queue.
+  await last.click();
+  await page.reload();
+  await button(page, 'Accept').click();
+  await expect(button(page, 'Accept')).toBeHidden();
+  expect(await page.getByTestId('order-row').count()).toBeLessThan(25);
+  await button(page, 'Back').click();
+  await expect(rows(page).first()).toContainText('PLACE-0');
+  await expect(tab(page, 'New, 39')).toBeVisible();
 });
 
 it('counts a refused acceptance that is far from due, and the overdue order behind it', async () => {

@@ -4,5 +4,6 @@
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
+  /* `content-visibility` is quicker, but Chromium at times measures a new row under it as empty. */
+  visibility: hidden;
 }
