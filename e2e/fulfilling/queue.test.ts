@@ -36,6 +36,7 @@ it('opens on New, soonest first, and leads to the orders that need attention fro
   }
   await strip.click();
   await expect(rows(page)).toHaveText([/LATE.*Overdue 1\dm/, /URGENT/]);
+  await expect(page.getByRole('tab', { name: /attention/i, selected: true })).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
 });
 
