@@ -81,6 +81,7 @@ export const fulfil = {
     upload: 'Upload',
     retry: 'Retry upload',
     failed: 'An airbill file was not uploaded. Open its order to retry.',
+    failedFor: 'The airbill file for %{number} was not uploaded. Open that order to retry.',
     empty: 'This file is empty. Choose another.',
     tooLarge: 'This file is over the limit of 20 MB. Choose a smaller one.',
     wrongKind: 'This is not a photo or PDF, whatever its name says. Choose a JPEG, PNG, WebP, HEIC or PDF.',

@@ -1,8 +1,9 @@
+import type { Order } from '@ticket-inventory/core';
 import { randomUUID } from 'expo-crypto';
 import { t } from '@/i18n';
 import { createStore } from '@/utils/store';
 import { api, type CallFailure, type UploadFile } from '../api';
-import { absorbWrite } from '../queries/client';
+import { absorbWrite, queryClient } from '../queries/client';
 import { currentSession, online } from '../state';
 import { userStorage } from '../storage';
 import { toast } from '../toast';
@@ -70,8 +71,14 @@ export async function uploadAttachment(userId: string, orderId: string, airbillI
     await dropAttachment(userId, orderId);
   } catch (failure) {
     update({ failure: failure as CallFailure });
-    if (online.get()) toast.error(t('fulfil.file.failed'));
+    if (online.get()) toast.error(failureText(orderId));
   }
+}
+
+/** By now the member may be several orders further on, so it names the order if this device still knows it. */
+function failureText(id: string): string {
+  const number = queryClient.getQueryData<Order>(['readOrder', { params: { id } }])?.externalOrderId;
+  return number ? t('fulfil.file.failedFor', { number }) : t('fulfil.file.failed');
 }
 
 /** Restores the user's files and resumes their uploads, now and on each reconnection, until the result is called. */
