@@ -1,4 +1,12 @@
-import { ORDER_COUNT_CAP, orderAllows, searchedText, wasRefused, type Order } from '@ticket-inventory/core';
+import {
+  ORDER_COUNT_CAP,
+  orderAllows,
+  searchedText,
+  urgencyAt,
+  wasRefused,
+  type Order,
+  type Urgency,
+} from '@ticket-inventory/core';
 
 /** The search that stands in for the server's while there is no signal. */
 export function matchesSearch(order: Order, search: string): boolean {
@@ -18,4 +26,16 @@ export function countText(...counts: number[]): number | string {
 
 export function isRefused({ delivery, decision }: Order): boolean {
   return wasRefused(delivery?.status, decision);
+}
+
+/** How many orders are refused or have one of these urgencies. They lead the queue, so each tick finds their end by halving. */
+export function countLeading(queue: readonly Order[], urgencies: readonly Urgency[], now: Date): number {
+  let [low, high] = [0, queue.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const order = queue[middle] as Order;
+    if (isRefused(order) || urgencies.includes(urgencyAt(new Date(order.deadlineAt), now))) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }

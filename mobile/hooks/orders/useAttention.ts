@@ -1,6 +1,6 @@
-import { urgencyAt, type Order, type OrderCounts, type Urgency } from '@ticket-inventory/core';
+import type { Order, OrderCounts } from '@ticket-inventory/core';
 import { useRead } from '@/hooks/useRead';
-import { isRefused } from '@/utils/openOrders';
+import { countLeading, isRefused } from '@/utils/openOrders';
 import { useOpenOrders } from './useOpenOrders';
 import { useTicking } from './useTicking';
 
@@ -33,12 +33,4 @@ export function useAttention(): Attention {
 export function useOrdersBadge(): number {
   const fresh = useRead('countOrders', {}).data?.new ?? 0;
   return fresh + useAttention().orders.filter(({ state }) => state !== 'new').length;
-}
-
-/** The queue's order puts these first, so a tick reads no further than they go. */
-function countLeading(queue: readonly Order[], urgencies: readonly Urgency[], now: Date): number {
-  const end = queue.findIndex(
-    (order) => !isRefused(order) && !urgencies.includes(urgencyAt(new Date(order.deadlineAt), now)),
-  );
-  return end === -1 ? queue.length : end;
 }
