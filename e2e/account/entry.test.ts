@@ -14,6 +14,7 @@ it('signs up, stays signed in after a reload, tidies the account, and leaves not
   await page.getByRole('button', { name: 'Show password' }).click();
   await expect(page.getByRole('textbox', { name: 'Password' })).toHaveJSProperty('type', 'text');
   await screenshot(page, 'sign-up');
+  await expectAccessible(page);
   await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
   await page.getByRole('button', { name: 'Create account' }).click();
   await expect(page.getByText('No inventory yet')).toBeVisible();

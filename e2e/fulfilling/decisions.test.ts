@@ -47,6 +47,7 @@ it('shows an acceptance that the marketplace refused, and sends it again on Retr
   const page = await app.open({ as: seller, path: `/order/${id}` });
   await button(page, 'Accept').click();
   await expect(page.getByRole('alert')).toContainText(/has not taken your acceptance.*Seller account under review/);
+  await expectAccessible(page);
 
   await seller.behave('stubhub', { mode: 'normal' });
   await button(page, 'Retry').click();
@@ -74,6 +75,7 @@ it('holds back the seats of a cancelled delivery until its barcodes are replaced
   await button(page, 'Replace barcodes').click();
   await button(page, 'Manage the code for seat 1').click();
   await field(page, 'New code').fill('REISSUED-0002');
+  await expectAccessible(page);
   await button(page, 'Retire and replace').click();
   await expect(shown(page, 'Ends in 0002')).toBeVisible();
 

@@ -63,6 +63,7 @@ it('still takes typed codes with the camera denied', async () => {
 
   await button(page, 'Scan').click();
   await expect(shown(page, 'The camera is not available')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Type instead').click();
   await field(page, 'Code for seat 1').fill('TYPED-0001');
   await button(page, 'Add code').click();
