@@ -96,7 +96,7 @@ it('ships at once and lets a shrunken photo follow, through a failed upload and 
   await page.goto(`/app/order/${order.id}`);
   await expect(button(page, 'Retry upload')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Retry upload').click();
+  await Promise.all([page.waitForResponse('**/file'), button(page, 'Retry upload').click()]);
   await expect(page.getByText(`The airbill file for ${order.externalOrderId} was not uploaded.`)).toBeVisible();
 
   await page.unrouteAll();

@@ -65,6 +65,7 @@ it('keeps its place in a long queue, and mounts no more of it, while an order or
 
   // A start straight into an order has the queue beneath it, and that order's change reaches the queue.
   await last.click();
+  await page.waitForURL('**/order/*');
   await page.reload();
   await button(page, 'Accept').click();
   await expect(button(page, 'Accept')).toBeHidden();
